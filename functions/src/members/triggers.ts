@@ -1,0 +1,5 @@
+import type { Backend } from '../backend';
+
+export function createMemberTriggers(_getBackend: () => Backend) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackendContext } from '../context';
+
+export class RealtimeStore {
+  constructor(private readonly context: BackendContext) {}
+}

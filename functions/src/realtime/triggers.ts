@@ -1,0 +1,5 @@
+import type { Backend } from '../backend';
+
+export function createRealtimeTriggers(_getBackend: () => Backend) {
+  return {};
+}

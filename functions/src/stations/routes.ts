@@ -1,0 +1,8 @@
+import { Router } from 'express';
+
+import type { Backend } from '../backend';
+import type { FeatureRoutes } from '../http/FeatureRoutes';
+
+export function createStationRoutes(_backend: Backend): FeatureRoutes {
+  return { rider: Router(), operator: Router() };
+}

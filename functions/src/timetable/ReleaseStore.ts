@@ -1,0 +1,5 @@
+import type { BackendContext } from '../context';
+
+export class ReleaseStore {
+  constructor(private readonly context: BackendContext) {}
+}

@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+import type { CliContext } from '../CliContext';
+
+export function addContentCommands(_program: Command, _context: CliContext): void {}
