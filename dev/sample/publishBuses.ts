@@ -1,0 +1,3 @@
+import type { SampleTarget } from './SampleTarget';
+
+export async function publishSampleBuses(_target: SampleTarget): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { SampleTarget } from './SampleTarget';
+
+export async function publishSampleCertificates(_target: SampleTarget): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { SampleTarget } from './SampleTarget';
+
+export async function publishSampleMember(_target: SampleTarget): Promise<void> {}
