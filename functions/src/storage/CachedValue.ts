@@ -2,8 +2,12 @@ import type { BackendContext } from '../context';
 import { HttpError } from '../http/HttpError';
 
 const MAX_AGE_MS = 2_000;
-const WARM_LOAD_TIMEOUT_MS = 1_000;
-const COLD_LOAD_TIMEOUT_MS = 4_000;
+/** How long a request waits for a load when it can fall back on the current value. */
+const RELOAD_TIMEOUT_MS = 1_000;
+/** How long it waits when there is no value, or the value is known to be outdated. */
+const REQUIRED_LOAD_TIMEOUT_MS = 4_000;
+/** The Firestore client retries for minutes with a growing backoff; a new load recovers sooner. */
+const LOAD_RESTART_INTERVAL_MS = 10_000;
 
 export interface Loaded<Value> {
   value: Value;
@@ -17,9 +21,12 @@ export interface Loaded<Value> {
  */
 export class CachedValue<Value> {
   private loaded?: Loaded<Value>;
+  /** The latest load's completion or timeout, whichever is first. Unset once it has completed. */
   private pendingLoad?: Promise<void>;
-  private loadStartedAt = -Infinity;
-  private generation = 0;
+  private loadStartedAtMs = 0;
+  private isInvalidated = false;
+  private startedLoadNumber = 0;
+  private appliedLoadNumber = 0;
 
   /** `load` receives the current value, so that it can reuse the parts that have not changed. */
   constructor(
@@ -30,44 +37,50 @@ export class CachedValue<Value> {
 
   /** While Firestore is unavailable, returns the last value, or answers 503 if there is none. */
   async get(): Promise<Loaded<Value>> {
-    const isDue = !this.loaded || performance.now() - this.loadStartedAt > MAX_AGE_MS;
-    if (isDue && !this.pendingLoad) this.startLoad();
-    if (this.pendingLoad) await this.waitForLoad(this.pendingLoad);
+    if (this.isLoadDue()) this.startLoad();
+    await this.pendingLoad;
     if (this.loaded) return this.loaded;
     throw new HttpError(503, 'unavailable', `Could not load ${this.name} from Firestore.`);
   }
 
   /** Makes the next `get` reload. Call it after this instance has written the value. */
   invalidate(): void {
-    this.generation += 1;
-    this.pendingLoad = undefined;
-    this.loadStartedAt = -Infinity;
+    this.isInvalidated = true;
   }
 
-  private startLoad(): void {
-    const generation = this.generation;
-    const loadedAtMs = this.context.clock.getNowMs();
-    this.loadStartedAt = performance.now();
-    this.pendingLoad = this.load(this.loaded?.value)
-      .then((value) => {
-        if (generation === this.generation) this.loaded = { value, loadedAtMs };
-      })
-      .catch((error: unknown) => {
-        this.context.logger.warn(`Loading ${this.name} failed`, { error });
-      })
-      .finally(() => {
-        if (generation === this.generation) this.pendingLoad = undefined;
-      });
+  private isLoadDue(): boolean {
+    if (this.isInvalidated) return true;
+    const elapsedMs = performance.now() - this.loadStartedAtMs;
+    if (this.pendingLoad) return elapsedMs > LOAD_RESTART_INTERVAL_MS;
+    return !this.loaded || elapsedMs > MAX_AGE_MS;
   }
 
   /** The timeout runs from the start of the load, so a hung load delays only its first requests. */
-  private async waitForLoad(pendingLoad: Promise<void>): Promise<void> {
-    const timeoutMs = this.loaded ? WARM_LOAD_TIMEOUT_MS : COLD_LOAD_TIMEOUT_MS;
-    const remainingMs = this.loadStartedAt + timeoutMs - performance.now();
-    if (remainingMs <= 0) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise((resolve) => (timer = setTimeout(resolve, remainingMs)));
-    await Promise.race([pendingLoad, timeout]);
-    clearTimeout(timer);
+  private startLoad(): void {
+    const loadNumber = ++this.startedLoadNumber;
+    const timeoutMs =
+      this.loaded && !this.isInvalidated ? RELOAD_TIMEOUT_MS : REQUIRED_LOAD_TIMEOUT_MS;
+    this.isInvalidated = false;
+    this.loadStartedAtMs = performance.now();
+    this.pendingLoad = new Promise((resolve) => {
+      const timer = setTimeout(resolve, timeoutMs);
+      void this.runLoad(loadNumber).then(() => {
+        clearTimeout(timer);
+        if (loadNumber === this.startedLoadNumber) this.pendingLoad = undefined;
+        resolve();
+      });
+    });
+  }
+
+  private async runLoad(loadNumber: number): Promise<void> {
+    const loadedAtMs = this.context.clock.getNowMs();
+    try {
+      const value = await this.load(this.loaded?.value);
+      if (loadNumber < this.appliedLoadNumber) return;
+      this.appliedLoadNumber = loadNumber;
+      this.loaded = { value, loadedAtMs };
+    } catch (error) {
+      this.context.logger.warn(`Loading ${this.name} failed`, { error });
+    }
   }
 }
