@@ -1,0 +1,9 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source lies outside this project, and Metro reads only what it watches.
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;
