@@ -44,3 +44,17 @@ function formatUtcDate(instantMs: number): string {
 export function formatInstant(instantMs: number): string {
   return `${new Date(instantMs).toISOString().slice(0, 19)}Z`;
 }
+
+/** The number of days from one `YYYY-MM-DD` date to another. Negative if `toDate` is earlier. */
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
+}
+
+/** 0 for Sunday to 6 for Saturday. */
+export function getDayOfWeek(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function isWeekendDate(date: string): boolean {
+  return [0, 6].includes(getDayOfWeek(date));
+}
