@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 
 import axios, { type AxiosInstance } from 'axios';
 import express from 'express';
@@ -14,7 +12,8 @@ import type { Logger } from '@/functions/src/context';
 
 import { AdjustableClock } from '../AdjustableClock';
 import { getEmulatorAdminApp } from './adminApp';
-import { LOOPBACK_HOST, PROJECT_ID } from './emulatorSettings';
+import { PROJECT_ID } from './emulatorSettings';
+import { startHttpServer } from './httpServer';
 import { createTestUser } from './testUsers';
 
 interface DirectBackendOptions {
@@ -60,12 +59,9 @@ export async function startDirectBackend(
     logger: options.logger ?? errorOnlyLogger,
   });
   const { riderApi, operatorApi } = createApis(backend);
-  const server = express()
-    .use('/riderApi', riderApi)
-    .use('/operatorApi', operatorApi)
-    .listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  const origin = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+  const { origin, stop } = await startHttpServer(
+    express().use('/riderApi', riderApi).use('/operatorApi', operatorApi),
+  );
   const { idToken } = await createTestUser({ isOperator: true });
   const createClient = (baseURL: string, headers = {}) =>
     axios.create({ baseURL, headers, proxy: false, validateStatus: null });
@@ -79,9 +75,6 @@ export async function startDirectBackend(
     operatorIdToken: idToken,
     rider: createClient(`${origin}/riderApi`),
     operator: createClient(`${origin}/operatorApi`, { Authorization: `Bearer ${idToken}` }),
-    async stop() {
-      server.closeAllConnections();
-      await once(server.close(), 'close');
-    },
+    stop,
   };
 }

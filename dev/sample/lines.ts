@@ -118,3 +118,9 @@ export const SAMPLE_LINES: SampleLine[] = [
     ],
   },
 ];
+
+export function getSampleLine(lineId: string): SampleLine {
+  const line = SAMPLE_LINES.find(({ id }) => id === lineId);
+  if (!line) throw new Error(`The sample network has no line with id "${lineId}".`);
+  return line;
+}
