@@ -1,0 +1,85 @@
+import type { Direction } from '@ekimae/contract/primitives';
+import { getServiceDate } from '@ekimae/contract/serviceTime';
+import type { CalendarDay, TimetableEntry, UtcOffset } from '@ekimae/contract/timetable';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
+/** A station's departures on one date. */
+export interface DayTimetable {
+  day: CalendarDay;
+  entries: readonly TimetableEntry[];
+}
+
+export interface LineDirection {
+  lineId: string;
+  direction: Direction;
+}
+
+export interface ScheduledTrain {
+  entry: TimetableEntry;
+  serviceDate: string;
+  departureMs: number;
+  isLastTrain: boolean;
+}
+
+export type TimetableRow =
+  | { kind: 'hour'; key: string; label: string }
+  | { kind: 'train'; key: string; train: ScheduledTrain };
+
+export function listTrains(
+  { day, entries }: DayTimetable,
+  { lineId, direction }: LineDirection,
+): ScheduledTrain[] {
+  const dayStartMs = Date.parse(day.serviceDayStartAt);
+  return entries
+    .filter((entry) => entry.lineId === lineId && entry.direction === direction)
+    .map((entry, index, all) => ({
+      entry,
+      serviceDate: day.date,
+      departureMs: dayStartMs + entry.departureSeconds * millisecondsInSecond,
+      isLastTrain: index === all.length - 1,
+    }));
+}
+
+/**
+ * The trains of `timetable`, and those that an adjacent date's timetable runs during its service
+ * date: at 02:30, yesterday's 27:12 is still to come.
+ */
+export function mergeTrains(
+  timetable: DayTimetable,
+  adjacentTimetables: readonly DayTimetable[],
+  lineDirection: LineDirection,
+  utcOffsets: readonly UtcOffset[],
+): ScheduledTrain[] {
+  const overlappingTrains = adjacentTimetables
+    .flatMap((adjacent) => listTrains(adjacent, lineDirection))
+    .filter((train) => getServiceDate(train.departureMs, utcOffsets) === timetable.day.date);
+  return [...overlappingTrains, ...listTrains(timetable, lineDirection)].sort(
+    (a, b) => a.departureMs - b.departureMs,
+  );
+}
+
+/** One row for each train, and a heading before the first train of each hour. */
+export function buildRows(trains: readonly ScheduledTrain[]): TimetableRow[] {
+  return trains.flatMap((train, index): TimetableRow[] => {
+    const key = `${train.entry.tripId}@${train.departureMs}`;
+    const hour = train.entry.time.slice(0, 2);
+    const trainRow = { kind: 'train', key, train } as const;
+    if (trains[index - 1]?.entry.time.startsWith(hour)) return [trainRow];
+    return [{ kind: 'hour', key: `hour ${key}`, label: `${hour}:00` }, trainRow];
+  });
+}
+
+/** A train is listed by its minute, so the 14:07 has not left until 14:08. */
+export function hasDeparted({ departureMs }: ScheduledTrain, nowMs: number): boolean {
+  return departureMs < nowMs - (nowMs % millisecondsInMinute);
+}
+
+/** The index of the first train at or after `nowMs`; -1 when all have left. */
+export function findNextTrainIndex(rows: readonly TimetableRow[], nowMs: number): number {
+  return rows.findIndex((row) => row.kind === 'train' && !hasDeparted(row.train, nowMs));
+}
+
+/** The instant on `day` that has the same time of day as `nowMs` has on `today`. */
+export function getSameTimeOnDay(nowMs: number, today: CalendarDay, day: CalendarDay): number {
+  return nowMs + Date.parse(day.serviceDayStartAt) - Date.parse(today.serviceDayStartAt);
+}
