@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { toByteArray } from 'base64-js';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
 import { Platform } from 'react-native';
 import { BleManager, type Device, ScanMode, State } from 'react-native-ble-plx';
 
@@ -24,9 +23,9 @@ const STATUS_BY_RADIO_STATE: Partial<Record<State, BluetoothStatus>> = {
   [State.Unsupported]: 'unsupported',
 };
 
-const ANDROID_SETTINGS_ACTIONS: Partial<Record<BluetoothStatus, ActivityAction>> = {
-  poweredOff: ActivityAction.BLUETOOTH_SETTINGS,
-  locationServicesOff: ActivityAction.LOCATION_SOURCE_SETTINGS,
+const ANDROID_SETTINGS_ACTIONS: Partial<Record<BluetoothStatus, string>> = {
+  poweredOff: 'android.settings.BLUETOOTH_SETTINGS',
+  locationServicesOff: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
 
 export class BlePlxBeaconScanner implements BeaconScanner {
@@ -71,7 +70,7 @@ export class BlePlxBeaconScanner implements BeaconScanner {
 
   async openSystemSettings(status: BluetoothStatus): Promise<void> {
     const action = Platform.OS === 'android' && ANDROID_SETTINGS_ACTIONS[status];
-    await (action ? startActivityAsync(action) : openSettings());
+    await (action ? sendIntent(action) : openSettings());
   }
 
   /** Creating the manager shows the iOS permission prompt, so it is created on first use. */
