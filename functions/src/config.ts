@@ -7,6 +7,8 @@ export interface BackendConfig {
   codeHashKey?: string;
   /** The base URL of a gorush relay. */
   pushRelayUrl?: string;
+  /** The relay's bearer token, where it requires one. */
+  pushRelayToken?: string;
   /** The iOS bundle identifier, which the relay needs as the APNs topic. */
   pushIosTopic?: string;
 }
@@ -19,6 +21,7 @@ export function readConfig(environment: Record<string, string | undefined>): Bac
     mailFrom: environment.MAIL_FROM,
     codeHashKey: environment.CODE_HASH_KEY,
     pushRelayUrl: environment.PUSH_RELAY_URL,
+    pushRelayToken: environment.PUSH_RELAY_TOKEN,
     pushIosTopic: environment.PUSH_IOS_TOPIC,
   };
 }

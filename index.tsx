@@ -1,0 +1,49 @@
+import { systemClock } from '@ekimae/contract/clock';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import routeMap from '@/assets/routeMap.json';
+import { AppRoot } from '@/modules/app/components/AppRoot';
+import { HttpPushGateway } from '@/modules/push/services/HttpPushGateway';
+import { ApiClient } from '@/services/api/ApiClient';
+import { parseAppConfig } from '@/services/appConfig';
+import { BlePlxBeaconScanner } from '@/services/native/BlePlxBeaconScanner';
+import { consoleCrashReporter } from '@/services/native/consoleCrashReporter';
+import { ExpoBackgroundScheduler } from '@/services/native/ExpoBackgroundScheduler';
+import { expoImageExporter } from '@/services/native/expoImageExporter';
+import { ExpoLocalNotifier } from '@/services/native/ExpoLocalNotifier';
+import { ExpoPhotoLibrary } from '@/services/native/ExpoPhotoLibrary';
+import { ExpoRemoteMessaging } from '@/services/native/ExpoRemoteMessaging';
+import { fileImageStore } from '@/services/native/fileImageStore';
+import { GoogleMap } from '@/services/native/GoogleMap';
+import { createServices, type Services } from '@/services/Services';
+
+const config = parseAppConfig(Constants.expoConfig?.extra);
+const api = new ApiClient(config.riderApiUrl, systemClock);
+const remoteMessaging = new ExpoRemoteMessaging();
+
+const services: Services = createServices({
+  api,
+  firebase: {
+    options: { apiKey: config.firebaseApiKey, projectId: config.firebaseProjectId },
+    authEmulatorUrl: config.authEmulatorUrl,
+    getAuthPersistence: () => getReactNativePersistence(AsyncStorage),
+  },
+  deviceClock: systemClock,
+  crashReporter: consoleCrashReporter,
+  notifier: new ExpoLocalNotifier(),
+  pushGateway: new HttpPushGateway(api, remoteMessaging, () => services.loadStorage()),
+  remoteMessaging,
+  backgroundScheduler: new ExpoBackgroundScheduler(),
+  beaconScanner: new BlePlxBeaconScanner(),
+  photoLibrary: new ExpoPhotoLibrary(),
+  imageStore: fileImageStore,
+  imageExporter: expoImageExporter,
+  MapView: config.hasGoogleMapsKey[Platform.OS] ? GoogleMap : null,
+  routeMap,
+});
+
+registerRootComponent(() => <AppRoot services={services} />);
