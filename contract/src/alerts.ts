@@ -60,6 +60,11 @@ export function isDisruptedPhase(phase: string): phase is DisruptedPhase {
   return DISRUPTED_PHASES.some((disruptedPhase) => disruptedPhase === phase);
 }
 
+/** False for a train that is missing from the feed, whose times revert to the timetable. */
+export function hasTrainData({ phase, isLive }: JourneyProgress): boolean {
+  return isLive || phase !== 'noPosition';
+}
+
 /** Returns null if `trip` has no stop at `destinationStopIndex`, or none before it. */
 export function getJourneyProgress(
   trip: Trip,

@@ -165,6 +165,6 @@ export class AlertReplay {
   async restart(): Promise<void> {
     const storedJson = JSON.stringify(this.store.getState());
     this.store = createStore(() => storedAlertSchema.parse(JSON.parse(storedJson)));
-    await this.send({ type: 'clockTicked' });
+    await this.send({ type: 'resumed' });
   }
 }

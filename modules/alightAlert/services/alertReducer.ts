@@ -22,6 +22,9 @@ export type AlertEvent =
   | { type: 'messageReceived'; alertId: string; progress: JourneyProgress }
   | { type: 'bluetoothChanged'; status: BluetoothStatus }
   | { type: 'clockTicked' }
+  // A force stop drops scheduled notifications, and the exact-alarm setting applies only to new
+  // ones, so this event schedules them again.
+  | { type: 'resumed' }
   | { type: 'cancelled' }
   | { type: 'dismissed' };
 
@@ -91,6 +94,7 @@ function reduceBoardedAlert(alert: AlightAlert, event: AlertEvent, nowMs: number
     case 'messageReceived':
       return event.alertId === alert.id ? applyProgress(alert, event.progress, nowMs) : alert;
     case 'clockTicked':
+    case 'resumed':
       return isJourneyExpired(alert, nowMs) ? { ...alert, state: 'done' } : alert;
     default:
       return alert;

@@ -1,6 +1,8 @@
 import { WAITING_TIMEOUT_MINUTES } from './boarding';
 import type { AlertFailure, AlightAlert, WrongTrain } from '../validation/alertSchema';
 
+export const UNSUPPORTED_TEXT = 'Alighting alerts are available on selected limited expresses.';
+
 /** Shown both as a notification and on the alert's screen. */
 export interface Notice {
   title: string;

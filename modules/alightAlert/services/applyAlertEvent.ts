@@ -35,15 +35,15 @@ export async function applyAlertEvent(
   const previousAlert = store.getState().alert;
   const alert = reduceAlert(previousAlert, event, clock.getNowMs());
   if (alert !== previousAlert) await store.setState({ alert });
-  const sync = pendingSync.then(() => syncNotifications(environment));
+  const sync = pendingSync.then(() => syncNotifications(environment, event.type === 'resumed'));
   pendingSync = Promise.allSettled([sync]);
   await sync;
 }
 
-async function syncNotifications(environment: AlertEnvironment): Promise<void> {
+async function syncNotifications(environment: AlertEnvironment, isRescheduling: boolean) {
   const { store, clock } = environment;
   const { alert, ledger } = store.getState();
-  for (const command of getNotificationCommands(alert, ledger, clock.getNowMs())) {
+  for (const command of getNotificationCommands(alert, ledger, clock.getNowMs(), isRescheduling)) {
     await runCommand(environment, command);
     await store.setState({ ledger: recordCommand(store.getState().ledger, command) });
   }

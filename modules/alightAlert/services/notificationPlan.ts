@@ -71,29 +71,34 @@ function planJourneyNotifications(alert: AlightAlert, { progress }: Journey) {
   return plan;
 }
 
-/** The calls that bring the system's notifications, as `ledger` records them, in line with `alert`. */
+/**
+ * The calls that bring the system's notifications, as `ledger` records them, in line with `alert`.
+ * `isRescheduling` also repeats the calls for notifications that are already scheduled.
+ */
 export function getNotificationCommands(
   alert: AlightAlert | null,
   ledger: NotificationLedger,
   nowMs: number,
+  isRescheduling: boolean,
 ): NotificationCommand[] {
-  const plan = planNotifications(alert);
-  const commands: NotificationCommand[] = [];
-  for (const notification of plan) {
-    if (!isOutdated(ledger[notification.id], notification.dueAtMs, nowMs)) continue;
-    commands.push({ type: notification.dueAtMs > nowMs ? 'schedule' : 'show', notification });
+  function needsCommand({ id, dueAtMs }: PlannedNotification): boolean {
+    const recordedDueAtMs = ledger[id];
+    if (recordedDueAtMs === undefined) return true;
+    const isDelivered = recordedDueAtMs <= nowMs;
+    if (isDelivered) return dueAtMs >= nowMs + MIN_RESCHEDULE_LEAD_MS;
+    return isRescheduling || dueAtMs !== recordedDueAtMs;
   }
+
+  const plan = planNotifications(alert);
+  const commands: NotificationCommand[] = plan.filter(needsCommand).map((notification) => ({
+    type: notification.dueAtMs > nowMs ? 'schedule' : 'show',
+    notification,
+  }));
   // Cancellations come last, so that a failed call never leaves the rider with no notification.
   for (const id of Object.keys(ledger)) {
     if (!plan.some((notification) => notification.id === id)) commands.push({ type: 'cancel', id });
   }
   return commands;
-}
-
-function isOutdated(recordedDueAtMs: number | undefined, dueAtMs: number, nowMs: number): boolean {
-  if (recordedDueAtMs === undefined) return true;
-  const isDelivered = recordedDueAtMs <= nowMs;
-  return isDelivered ? dueAtMs >= nowMs + MIN_RESCHEDULE_LEAD_MS : dueAtMs !== recordedDueAtMs;
 }
 
 /** The ledger after the system has accepted `command`. */

@@ -201,6 +201,14 @@ describe('the scheduled estimate', () => {
     expect([replay.shownKinds, replay.scheduledSeconds]).toEqual([['warning'], {}]);
   });
 
+  test('is scheduled again at launch after the system has dropped it', async () => {
+    replay.notifier.scheduled.clear();
+
+    await replay.restart();
+
+    expect(replay.scheduledSeconds).toEqual({ estimate: 630 });
+  });
+
   test('fires on time on a phone whose clock is 4 minutes fast', async () => {
     await boardFor('D', -240_000);
 

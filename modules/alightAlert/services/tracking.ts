@@ -1,5 +1,6 @@
 import {
   getJourneyProgress,
+  hasTrainData,
   isDisruptedPhase,
   type JourneyProgress,
 } from '@ekimae/contract/alerts';
@@ -73,10 +74,6 @@ function applyPhase(alert: AlightAlert, progress: JourneyProgress, nowMs: number
       return hasArrived ? { ...alert, state: 'done' } : alert;
     }
   }
-}
-
-function hasTrainData({ phase, isLive }: JourneyProgress): boolean {
-  return isLive || phase !== 'noPosition';
 }
 
 function getObservedAtMs({ observedAt }: { observedAt: string | null }): number {

@@ -51,7 +51,6 @@ const alightAlertSchema = z.object({
   failure: failureSchema.nullable(),
 });
 export type AlightAlert = z.infer<typeof alightAlertSchema>;
-export type AlertState = AlightAlert['state'] | 'idle';
 
 export const storedAlertSchema = z.object({
   alert: alightAlertSchema.nullable().catch(null),
@@ -59,6 +58,8 @@ export const storedAlertSchema = z.object({
   ledger: z.record(z.string(), z.number()).catch({}),
   /** The alert that the server has been asked to send messages about. */
   watchedAlertId: z.string().nullable().catch(null),
+  /** Android does not tell the app whether the rider then allowed exact alarms. */
+  hasOpenedExactAlarmSetting: z.boolean().catch(false),
 });
 export type StoredAlert = z.infer<typeof storedAlertSchema>;
 export type NotificationLedger = StoredAlert['ledger'];
