@@ -23,3 +23,18 @@ export const statusResponseSchema = z.object({
   statuses: z.array(serviceStatusSchema),
 });
 export type StatusResponse = z.infer<typeof statusResponseSchema>;
+
+export const MAX_CAUSE_LENGTH = 200;
+
+/** The body of `PUT /v1/lines/{id}/status`. */
+export const statusInputSchema = z.object({
+  state: z.enum(SERVICE_STATES),
+  cause: z.string().trim().max(MAX_CAUSE_LENGTH).default(''),
+});
+export type StatusInput = z.infer<typeof statusInputSchema>;
+
+export interface StatusPublication {
+  status: ServiceStatus;
+  /** False when the line already had this state and cause. */
+  isChanged: boolean;
+}
