@@ -1,9 +1,14 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { clockTimeSchema, dateSchema, directionSchema, instantSchema } from './primitives';
 
 export const MAX_BOARD_STATION_COUNT = 10;
 
+/** Data older than this is no longer live. */
+export const STALE_AGE_MS = 5 * millisecondsInMinute;
+
+/** A prediction from a stale feed keeps its expected time, and is `scheduled`. */
 const runningStateSchema = z.enum(['scheduled', 'live', 'cancelled']).catch('scheduled');
 
 /** The realtime feed's timestamp. Null for a railway that has no realtime feed. */

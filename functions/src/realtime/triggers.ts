@@ -1,5 +1,16 @@
-import type { Backend } from '../backend';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-export function createRealtimeTriggers(_getBackend: () => Backend) {
-  return {};
+import { pollSources } from './poll';
+import type { Backend } from '../backend';
+import { REGION } from '../region';
+
+export function createRealtimeTriggers(getBackend: () => Backend) {
+  return {
+    pollFeeds: onSchedule(
+      { region: REGION, schedule: 'every 1 minutes', memory: '512MiB', timeoutSeconds: 55 },
+      async () => {
+        await pollSources(getBackend());
+      },
+    ),
+  };
 }
