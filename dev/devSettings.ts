@@ -10,6 +10,8 @@ export interface DevSettings {
   /** An ISO time at which the app's clock starts frozen. Null for a running clock. */
   fixedTime: string | null;
   isPanelVisible: boolean;
+  /** The text size that a browser reports to the app. Null on a phone, which has its own. */
+  fontScale: number | null;
 }
 
 declare global {
@@ -28,5 +30,6 @@ export const devSettings: DevSettings = {
   firebase: { projectId: PROJECT_ID, apiKey: EMULATOR_API_KEY },
   fixedTime: null,
   isPanelVisible: true,
+  fontScale: null,
   ...globalThis.ekimaeDevSettings,
 };

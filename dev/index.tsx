@@ -5,7 +5,9 @@ import { AppRoot } from '@/modules/app/components/AppRoot';
 
 import { createDevServices, type DevServices } from './createDevServices';
 import { devSettings } from './devSettings';
+import { ConnectionSection } from './panel/ConnectionSection';
 import { ControlPanel } from './panel/ControlPanel';
+import { reportFontScale } from './reportFontScale';
 
 declare global {
   /** How browser tests reach the fakes. */
@@ -14,6 +16,7 @@ declare global {
 
 const services = createDevServices();
 globalThis.ekimaeDev = services;
+if (devSettings.fontScale) reportFontScale(devSettings.fontScale);
 
 function DevApp() {
   return (
@@ -23,7 +26,9 @@ function DevApp() {
         <ControlPanel
           clock={services.deviceClock}
           onBackendChange={() => services.queryClient.invalidateQueries()}
-        />
+        >
+          <ConnectionSection offlineSwitch={services.offlineSwitch} />
+        </ControlPanel>
       )}
     </View>
   );

@@ -12,4 +12,6 @@ export interface ControlContext {
   mailSink: MailSink;
   isSampleNetwork: boolean;
   advanceClock(durationMs: number): void;
+  /** Resolves once every instance of the APIs has reloaded what was published before the call. */
+  waitUntilVisible(): Promise<void>;
 }

@@ -1,0 +1,42 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { CDPSession, Locator } from 'playwright-core';
+
+const STEP_COUNT = 12;
+const STEP_INTERVAL_MS = 16;
+
+export interface DragOptions {
+  deltaX?: number;
+  deltaY?: number;
+  /** How long the finger rests before it moves, for gestures that start with a long press. */
+  holdMs?: number;
+  /** Where the finger lands, as a fraction of the element's width. */
+  startFraction?: number;
+}
+
+/** Gesture handlers lose mouse drags in Chromium, so this sends touch events. */
+export async function dragByTouch(
+  session: CDPSession,
+  locator: Locator,
+  { deltaX = 0, deltaY = 0, holdMs = 0, startFraction = 0.5 }: DragOptions,
+): Promise<void> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`Cannot drag ${locator}: it is not visible.`);
+  const getTouchPoints = (progress: number) => [
+    {
+      x: box.x + box.width * startFraction + deltaX * progress,
+      y: box.y + box.height / 2 + deltaY * progress,
+    },
+  ];
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  await sleep(holdMs);
+  for (let step = 1; step <= STEP_COUNT; step += 1) {
+    const touchPoints = getTouchPoints(step / STEP_COUNT);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+    await sleep(STEP_INTERVAL_MS);
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
