@@ -12,4 +12,6 @@ export interface PushGateway {
   setMessageHandler(handler: PushMessageHandler): void;
   /** Takes the result of a `/v1/status` request, and passes its new changes to the handler. */
   receiveStatuses(statuses: readonly ServiceStatus[]): Promise<void>;
+  /** Takes the unvalidated payload of a remote message, and passes it to the handler if it is new. */
+  receivePayload(payload: unknown): Promise<void>;
 }

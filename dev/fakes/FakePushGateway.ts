@@ -34,6 +34,10 @@ export class FakePushGateway implements PushGateway {
     await this.upstream?.receiveStatuses(statuses);
   }
 
+  async receivePayload(payload: unknown): Promise<void> {
+    await this.upstream?.receivePayload(payload);
+  }
+
   setRefusing(isRefusing: boolean): void {
     this.state.setState({ isRefusing });
   }

@@ -1,0 +1,27 @@
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SectionTitle } from '@/components/SectionTitle';
+import { BluetoothSettingsRow } from '@/modules/beacons/components/BluetoothSettingsRow';
+import { DisruptionAlertSettings } from '@/modules/push/components/DisruptionAlertSettings';
+
+import { AboutSettings } from './AboutSettings';
+import { AppearanceSettings } from './AppearanceSettings';
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <ScrollContent>
+        <SectionTitle>Disruption alerts</SectionTitle>
+        <DisruptionAlertSettings />
+        <SectionTitle>Appearance</SectionTitle>
+        <AppearanceSettings />
+        <RowGroup>
+          <BluetoothSettingsRow />
+        </RowGroup>
+        <SectionTitle>About</SectionTitle>
+        <AboutSettings />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { CropZoomRefType } from 'react-native-zoom-toolkit';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/layout';
+import { useServices } from '@/hooks/useServices';
+import type { CropRectangle, Photo } from '@/services/PhotoLibrary';
+import { showToast } from '@/store/useToastStore';
+import { playHaptic } from '@/utils/haptics';
+
+import { CropControls } from './CropControls';
+import { CropView } from './CropView';
+import { saveWallpaper } from '../services/wallpaper';
+
+export function WallpaperCropScreen({ photo, onClose }: { photo: Photo; onClose(): void }) {
+  const services = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const cropRef = useRef<CropZoomRefType>(null);
+  const save = useMutation({
+    mutationFn: (crop: CropRectangle) => saveWallpaper(services, photo, crop),
+    onSuccess() {
+      playHaptic('success');
+      showToast('Wallpaper set. Close the menu on Home to see it.');
+      onClose();
+    },
+  });
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Screen title="Move and zoom" onBack={onClose}>
+      {/* On iOS, dragging the photo to the right would otherwise leave the screen. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <View style={styles.cropArea}>
+        <CropView photo={photo} cropRef={cropRef} />
+      </View>
+      <View style={[styles.footer, { paddingBottom: bottom + SPACING.lg }]}>
+        <CropControls cropRef={cropRef} />
+        {save.isError && (
+          <Notice
+            isError
+            icon="alert-circle-outline"
+            title="Couldn't save the wallpaper"
+            message="Free up some space and try again."
+          />
+        )}
+        <ActionButton
+          label="Set wallpaper"
+          isBusy={save.isPending}
+          onPress={() => cropRef.current && save.mutate(cropRef.current.crop().crop)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It reaches under the header's round corners.
+  cropArea: { flex: 1, marginTop: -RADIUS.card },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm, gap: SPACING.sm },
+});
