@@ -1,5 +1,6 @@
 import { formatInstant, shiftDate } from '@ekimae/contract/serviceTime';
 import { strToU8, zipSync } from 'fflate';
+import Papa from 'papaparse';
 
 import { getSampleLine, SAMPLE_RAILWAY_NAME, SAMPLE_TIME_ZONE, SAMPLE_TRAIN_TYPES } from './lines';
 import { getRouteId, SERVICE_PATTERNS } from './servicePatterns';
@@ -13,10 +14,8 @@ const RAIL_ROUTE_TYPE = 2;
 
 export type Row = Record<string, string | number>;
 
-/** No sample value contains a comma or a quote, so none needs quoting. */
 export function formatCsv(rows: Row[]): Uint8Array {
-  const lines = [Object.keys(rows[0] ?? {}), ...rows.map((row) => Object.values(row))];
-  return strToU8(`${lines.map((cells) => cells.join(',')).join('\n')}\n`);
+  return strToU8(Papa.unparse(rows));
 }
 
 const getPlatformStopId = (stationId: string, platform: string) => `${stationId}-${platform}`;

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { context as createBuildContext } from 'esbuild';
@@ -61,6 +61,11 @@ export function writeEmulatorProject(host: string): void {
 export async function writeEmulatorFunctions(): Promise<void> {
   const { main, dependencies } = functionsPackage;
   writeProjectFile('functions/package.json', JSON.stringify({ main, dependencies }));
+  // npm installs a package here when the root has another version of it.
+  symlinkSync(
+    path.join(REPOSITORY_ROOT, 'functions/node_modules'),
+    path.join(EMULATOR_DIRECTORY, 'functions/node_modules'),
+  );
   writeProjectFile(
     `functions/.env.${PROJECT_ID}`,
     formatDotenv({ CLOCK_OFFSET_FILE, MAIL_FROM: 'Ekimae <no-reply@example.test>' }),

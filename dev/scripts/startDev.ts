@@ -24,7 +24,6 @@ function printSummary(options: DevOptions, host: string, { release, warnings }: 
     'Operator API': urls.operatorApiUrl,
     'Auth emulator': urls.authEmulatorUrl,
     'Control server': `${urls.controlUrl}/state`,
-    'Emulator log': EMULATOR_LOG_FILE,
     'Test member': isSampleNetwork(options) && formatLogin(TEST_MEMBER),
     'Test operator': formatLogin(TEST_OPERATOR),
   };
@@ -53,7 +52,7 @@ runScript(async () => {
   });
 
   const { failure } = await startEmulators({ hasFunctions: true, host: listenHost });
-  console.log('Publishing the network...');
+  console.log(`Publishing the network... The functions log to ${EMULATOR_LOG_FILE}`);
   printSummary(options, host, await startLocalBackend(options, listenHost));
   console.log('Backend ready');
   await Promise.race(options.backendOnly ? [failure] : [failure, runMetro(options, host)]);

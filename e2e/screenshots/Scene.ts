@@ -5,7 +5,7 @@ import type { RailwayOptions } from '../support/TestRailway';
 /** One state of one screen. Each file in scenes/ exports `scenes: Scene[]`. */
 export interface Scene extends Pick<
   PhoneOptions,
-  'path' | 'favourites' | 'storedState' | 'beforeLaunch'
+  'path' | 'favourites' | 'storedState' | 'timeZone' | 'beforeLaunch'
 > {
   /** Unique, such as `home-offline`. It names the image files. */
   name: string;

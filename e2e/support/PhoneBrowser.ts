@@ -37,6 +37,8 @@ export interface PhoneOptions {
   width?: PhoneWidth;
   pixelRatio?: number;
   fontScale?: number;
+  /** By default not the railway's zone, so that a use of the phone's zone shows up. */
+  timeZone?: string;
   isPanelVisible?: boolean;
   /** Runs before the app starts, to publish data or to make requests fail or hang. */
   beforeLaunch?(phone: Phone): Promise<unknown>;
@@ -83,8 +85,7 @@ export class PhoneBrowser {
       hasTouch: true,
       isMobile: true,
       locale: 'en-GB',
-      // Not the railway's zone, so that a use of the phone's zone shows up.
-      timezoneId: 'Europe/London',
+      timezoneId: options.timeZone ?? 'Europe/London',
       storageState: { cookies: [], origins: [{ origin, localStorage }] },
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
