@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_FEED_ZIP_BYTES = 20 * 1024 * 1024;
+export const MAX_YAML_BYTES = 1024 * 1024;
 
 /** The JSON body of `POST /v1/releases` on operatorApi. */
 export const importRequestSchema = z.strictObject({
@@ -45,6 +46,7 @@ export interface ImportReport {
   dryRun: boolean;
   addedStations: { id: string; name: string }[];
   removedStations: { id: string; name: string }[];
-  lines: { id: string; name: string; tripCount: number; previousTripCount: number }[];
+  /** `previousTripCount` is null for the first import. */
+  lines: { id: string; name: string; tripCount: number; previousTripCount: number | null }[];
   warnings: string[];
 }

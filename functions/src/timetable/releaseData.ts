@@ -34,6 +34,8 @@ export interface TripRecord {
   routeId: string;
   lineId: string;
   direction: Direction;
+  /** The feed's `direction_id`. */
+  directionId: number | null;
   trainType: string | null;
   cars: number | null;
   destination: string;

@@ -1,10 +1,10 @@
+import { MAX_YAML_BYTES } from '@ekimae/contract/releases';
 import { type Document, isMap, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
 
 import { HttpError } from '../http/HttpError';
 
-const MAX_YAML_BYTES = 1024 * 1024;
-const MAX_LISTED_PROBLEM_COUNT = 50;
+const MAX_LISTED_PROBLEM_COUNT = 500;
 const MAX_ALIAS_COUNT = 10_000;
 
 export interface YamlProblem {
@@ -97,7 +97,7 @@ function toPlainValue(fileName: string, document: Document): unknown {
   }
 }
 
-function toProblems(issue: z.core.$ZodIssue): YamlProblem[] {
+export function toProblems(issue: z.core.$ZodIssue): YamlProblem[] {
   const { path, input, message } = issue;
   if (issue.code === 'unrecognized_keys') {
     return issue.keys.map((key) => ({ path: [...path, key], message: 'Unknown key' }));

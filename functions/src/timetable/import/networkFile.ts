@@ -24,17 +24,13 @@ const DEFAULT_TIME_BANDS: TimeBand[] = [
 
 const textListSchema = createYamlListSchema(yamlTextSchema);
 const carCountSchema = yamlNumberSchema.pipe(z.int().min(1).max(30));
-const tripPatternSchema = yamlTextSchema.refine(
-  (pattern) => pattern.split('*').length <= 4,
-  'Expected at most 3 wildcards',
-);
 
 /** A trip matches if it satisfies each list that is given. With neither, every trip matches. */
 const tripSelectorShape = {
   /** `route_id` values. */
   routes: textListSchema.optional(),
   /** `trip_id` or `trip_short_name` values, in which `*` stands for any text. */
-  trips: createYamlListSchema(tripPatternSchema).optional(),
+  trips: textListSchema.optional(),
 };
 
 const lineSchema = z.strictObject({

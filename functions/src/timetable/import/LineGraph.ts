@@ -1,0 +1,105 @@
+import type { StationDetails as Node } from './stations';
+import { listAdjacentPairs } from '../../collections';
+import { getDistanceMetres } from '../../gtfs/distance';
+
+/** A station counts as lying between two others if going through it is at most this much longer. */
+const MAX_DETOUR_RATIO = 1.1;
+
+/** The track of one line: an edge leads from each station to the next in `down` travel. */
+export class LineGraph {
+  /** Keys and values are in order of first appearance, so the longest pattern leads. */
+  private readonly successors = new Map<Node, Set<Node>>();
+  private readonly predecessors = new Map<Node, Set<Node>>();
+
+  /** `sequences` are stop patterns in the order of `down` travel. */
+  constructor(sequences: readonly Node[][]) {
+    for (const station of new Set(sequences.flat())) {
+      this.successors.set(station, new Set());
+      this.predecessors.set(station, new Set());
+    }
+    for (const [from, to] of sequences.flatMap(listAdjacentPairs)) this.addEdge(from, to);
+    do this.removeShortcuts();
+    while (this.joinSkipStopPair());
+  }
+
+  listSegments(): [Node, Node][] {
+    return this.listStations().flatMap((from) =>
+      [...this.successors.get(from)!].map((to): [Node, Node] => [from, to]),
+    );
+  }
+
+  /** A topological order that finishes one branch before it starts another, and opens up loops. */
+  listStations(): Node[] {
+    const remaining = new Set(this.successors.keys());
+    const isReady = (station: Node) =>
+      remaining.has(station) && ![...this.predecessors.get(station)!].some((p) => remaining.has(p));
+    const ordered: Node[] = [];
+    while (remaining.size > 0) {
+      const successors = [...(this.successors.get(ordered.at(-1)!) ?? [])];
+      const candidates = [...remaining];
+      const next = successors.find(isReady) ?? candidates.find(isReady) ?? candidates[0]!;
+      remaining.delete(next);
+      ordered.push(next);
+    }
+    return ordered;
+  }
+
+  /** The least number of segments from `origin` to each station, travelling either way. */
+  measureHops(origin: Node): Map<Node, number> {
+    const hopCounts = new Map([[origin, 0]]);
+    for (const [station, hopCount] of hopCounts) {
+      for (const next of [...this.successors.get(station)!, ...this.predecessors.get(station)!]) {
+        if (!hopCounts.has(next)) hopCounts.set(next, hopCount + 1);
+      }
+    }
+    return hopCounts;
+  }
+
+  private addEdge(from: Node, to: Node): void {
+    if (from === to || this.successors.get(to)!.has(from)) return;
+    this.successors.get(from)!.add(to);
+    this.predecessors.get(to)!.add(from);
+  }
+
+  /** Removes the edges of trains that skip stations. On a loop, the longest must go first. */
+  private removeShortcuts(): void {
+    const edges = this.listSegments().sort(
+      (left, right) => getDistanceMetres(...right) - getDistanceMetres(...left),
+    );
+    for (const [from, to] of edges) {
+      const otherSuccessors = [...this.successors.get(from)!].filter((station) => station !== to);
+      if (!this.listReachable(otherSuccessors, from).has(to)) continue;
+      this.successors.get(from)!.delete(to);
+      this.predecessors.get(to)!.delete(from);
+    }
+  }
+
+  /**
+   * Two stations at which no train stops in common look like parallel branches that rejoin.
+   * Links one such pair if one lies on the way to the other, and returns whether it did.
+   */
+  private joinSkipStopPair(): boolean {
+    for (const [fork, successors] of this.successors) {
+      const [near, far] = [...successors].sort(
+        (left, right) => getDistanceMetres(fork, left) - getDistanceMetres(fork, right),
+      );
+      if (!near || !far) continue;
+      const detourMetres = getDistanceMetres(fork, near) + getDistanceMetres(near, far);
+      if (detourMetres > MAX_DETOUR_RATIO * getDistanceMetres(fork, far)) continue;
+      const afterFar = this.listReachable([far], fork);
+      const afterNear = this.listReachable([near], fork);
+      if (afterFar.has(near) || ![...afterNear].some((station) => afterFar.has(station))) continue;
+      this.addEdge(near, far);
+      return true;
+    }
+    return false;
+  }
+
+  private listReachable(origins: Node[], excluded: Node): Set<Node> {
+    const reached = new Set(origins);
+    for (const station of reached) {
+      for (const next of this.successors.get(station)!) if (next !== excluded) reached.add(next);
+    }
+    return reached;
+  }
+}

@@ -1,0 +1,100 @@
+import type { Line, Station } from '@ekimae/contract/network';
+import { directionSchema } from '@ekimae/contract/primitives';
+
+import { labelDirection } from './directionLabels';
+import { describeLines } from './lineAppearance';
+import { LineGraph } from './LineGraph';
+import type { LineSettings, NetworkFile } from './networkFile';
+import { type OrientedPattern, orientPatterns, type Pattern } from './patterns';
+import type { StationDetails } from './stations';
+import { getOrInsert, groupBy } from '../../collections';
+import { createFeedLimitError } from '../../gtfs/feedError';
+import type { FeedRoute } from '../../gtfs/tables';
+
+const MAX_STATIONS_PER_LINE = 500;
+
+export interface LinePlan {
+  settings: LineSettings;
+  routes: FeedRoute[];
+  patterns: OrientedPattern[];
+  graph: LineGraph;
+  /** In the order of `down` travel. */
+  stations: StationDetails[];
+}
+
+export function listRouteIds(line: LineSettings): string[] {
+  return line.routes ?? [line.id];
+}
+
+/** The lines of the network file, then one for each other route. A line without trips is left out. */
+export function planLines(
+  file: NetworkFile,
+  routes: ReadonlyMap<string, FeedRoute>,
+  patterns: Pattern[],
+): LinePlan[] {
+  const patternsByRouteId = groupBy(patterns, (pattern) => pattern.routeId);
+  const groupedRouteIds = new Set(file.lines.flatMap(listRouteIds));
+  const otherLines = [...routes.keys()]
+    .filter((id) => !groupedRouteIds.has(id))
+    .map((id): LineSettings => ({ id, alightAlert: false }));
+
+  return [...file.lines, ...otherLines].flatMap((settings) => {
+    const routeIds = listRouteIds(settings).filter((id) => patternsByRouteId.has(id));
+    if (routeIds.length === 0) return [];
+    const linePatterns = routeIds.flatMap((id) => patternsByRouteId.get(id)!);
+    const stationCount = new Set(linePatterns.flatMap((pattern) => pattern.stations)).size;
+    if (stationCount > MAX_STATIONS_PER_LINE) {
+      const subject = `Line "${settings.id}" has ${stationCount} stations`;
+      throw createFeedLimitError(subject, MAX_STATIONS_PER_LINE);
+    }
+    const oriented = orientPatterns(linePatterns, settings);
+    const graph = new LineGraph(oriented.map((pattern) => pattern.downStations));
+    const listedIds = settings.stations ?? [];
+    return {
+      settings,
+      routes: routeIds.map((id) => routes.get(id)!),
+      patterns: oriented,
+      graph,
+      stations: graph
+        .listStations()
+        .sort((left, right) => listedIds.indexOf(left.id) - listedIds.indexOf(right.id)),
+    };
+  });
+}
+
+export function toLines(plans: readonly LinePlan[]): Line[] {
+  const appearances = describeLines(plans);
+  return plans.map(({ settings, graph, stations }, index) => ({
+    id: settings.id,
+    ...appearances[index]!,
+    stationIds: stations.map(({ id }) => id),
+    segments: graph.listSegments().map(([from, to]) => [from.id, to.id]),
+    alightAlertSupported: isAlightAlertEnabled(settings),
+  }));
+}
+
+export function isAlightAlertEnabled(settings: LineSettings): boolean {
+  return settings.alightAlert || Boolean(settings.alightAlertTrainTypes?.length);
+}
+
+/** In the order of the lines, and along each line. */
+export function toStations(plans: readonly LinePlan[]): Station[] {
+  const plansByStation = new Map<StationDetails, LinePlan[]>();
+  for (const plan of plans) {
+    for (const station of plan.stations) getOrInsert(plansByStation, station, () => []).push(plan);
+  }
+  const countLines = (station: StationDetails) => plansByStation.get(station)!.length;
+
+  return [...plansByStation].map(([station, stationPlans]) => ({
+    ...station,
+    lineIds: stationPlans.map(({ settings }) => settings.id),
+    directions: stationPlans.flatMap(({ settings, patterns, graph }) =>
+      directionSchema.options.flatMap((direction) => {
+        const directionPatterns = patterns.filter((pattern) => pattern.direction === direction);
+        const label = labelDirection(station, directionPatterns, graph, countLines);
+        if (label === null) return [];
+        return { lineId: settings.id, direction, towards: settings.towards?.[direction] ?? label };
+      }),
+    ),
+  }));
+}
