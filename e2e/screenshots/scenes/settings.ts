@@ -1,0 +1,90 @@
+import type { Phone } from '../../support/Phone';
+import type { Scene } from '../Scene';
+
+const PATH = '/settings';
+const WALLPAPER_PATH = '/settings/wallpaper';
+
+async function subscribeToMainLine(phone: Phone): Promise<void> {
+  await phone.tap('Disruption alerts for Main Line');
+}
+
+async function openQuietHours(phone: Phone): Promise<void> {
+  await phone.tap('Quiet hours, Off');
+}
+
+async function setWallpaper(phone: Phone): Promise<void> {
+  await phone.tap('Choose a photo');
+  await phone.tap('Set wallpaper');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'settings',
+    path: PATH,
+    async act(phone) {
+      await subscribeToMainLine(phone);
+      await openQuietHours(phone);
+      await phone.tap('Turn on');
+    },
+  },
+  {
+    name: 'settings-about',
+    path: PATH,
+    act: (phone) => phone.getByText('Timetable data').scrollIntoViewIfNeeded(),
+  },
+  ...['Ocean', 'Forest', 'Sakura', 'Wisteria', 'Graphite'].map((name) => ({
+    name: `settings-theme-${name.toLowerCase()}`,
+    path: PATH,
+    async act(phone: Phone) {
+      await subscribeToMainLine(phone);
+      await phone.tap(name);
+    },
+  })),
+  { name: 'settings-quiet-hours', path: PATH, act: openQuietHours },
+  {
+    name: 'settings-state-denied',
+    path: PATH,
+    async act(phone) {
+      await phone.page.evaluate(() => ekimaeDev.notifier.setPermission('denied'));
+      await subscribeToMainLine(phone);
+    },
+  },
+  {
+    name: 'settings-state-offline',
+    path: PATH,
+    async act(phone) {
+      await phone.setOffline(true);
+      await subscribeToMainLine(phone);
+    },
+  },
+  {
+    name: 'settings-state-loading',
+    path: PATH,
+    beforeLaunch: (phone) => phone.hangRequests('/v1/network'),
+  },
+  {
+    name: 'settings-state-error',
+    path: PATH,
+    beforeLaunch: (phone) => phone.failRequests('/v1/network'),
+    act: (phone) => phone.getByText('Try again').waitFor(),
+  },
+  { name: 'wallpaper-none', path: WALLPAPER_PATH },
+  { name: 'wallpaper-crop', path: WALLPAPER_PATH, act: (phone) => phone.tap('Choose a photo') },
+  { name: 'wallpaper-set', path: WALLPAPER_PATH, act: setWallpaper },
+  {
+    name: 'wallpaper-unreadable',
+    path: WALLPAPER_PATH,
+    async act(phone) {
+      await phone.page.evaluate(() => ekimaeDev.photoLibrary.setOutcome('unreadable'));
+      await phone.tap('Choose a photo');
+    },
+  },
+  {
+    name: 'wallpaper-disk-full',
+    path: WALLPAPER_PATH,
+    async act(phone) {
+      await phone.page.evaluate(() => ekimaeDev.photoLibrary.setOutcome('diskFull'));
+      await setWallpaper(phone);
+    },
+  },
+];
