@@ -12,6 +12,7 @@ import type { FeedRow } from './FeedRow';
 import { readCsv } from './readCsv';
 import { HttpError } from '../http/HttpError';
 
+const END_RECORD = { signature: 'PK\x05\x06', byteCount: 22, commentLengthOffset: 20 };
 const MAX_ENTRY_COUNT = 1000;
 export const MAX_TABLE_BYTES = 250 * 1024 * 1024;
 
@@ -75,7 +76,7 @@ export async function openFeed(zip: Buffer): Promise<Feed> {
     throw createFeedLimitError(`The zip has ${zip.length} bytes`, MAX_FEED_ZIP_BYTES);
   }
   try {
-    const zipFile = await promisify<Buffer, Options, ZipFile>(fromBuffer)(zip, {
+    const zipFile = await promisify<Buffer, Options, ZipFile>(fromBuffer)(trimTrailingBytes(zip), {
       lazyEntries: true,
     });
     return new Feed(zipFile, selectFeedEntries(await listEntries(zipFile)));
@@ -83,6 +84,14 @@ export async function openFeed(zip: Buffer): Promise<Feed> {
     if (error instanceof HttpError) throw error;
     throw createFeedError(`The feed is not a readable zip file: ${(error as Error).message}`);
   }
+}
+
+/** Some download portals append an HTML page to the zip, which yauzl refuses. */
+function trimTrailingBytes(zip: Buffer): Buffer {
+  const offset = zip.lastIndexOf(END_RECORD.signature);
+  if (offset < 0 || offset + END_RECORD.byteCount > zip.length) return zip;
+  const commentLength = zip.readUInt16LE(offset + END_RECORD.commentLengthOffset);
+  return zip.subarray(0, offset + END_RECORD.byteCount + commentLength);
 }
 
 async function listEntries(zipFile: ZipFile): Promise<Entry[]> {

@@ -7,6 +7,7 @@ const MAX_DETOUR_RATIO = 1.1;
 
 /** The track of one line: an edge leads from each station to the next in `down` travel. */
 export class LineGraph {
+  readonly hasLoop: boolean;
   /** Keys and values are in order of first appearance, so the longest pattern leads. */
   private readonly successors = new Map<Node, Set<Node>>();
   private readonly predecessors = new Map<Node, Set<Node>>();
@@ -20,6 +21,10 @@ export class LineGraph {
     for (const [from, to] of sequences.flatMap(listAdjacentPairs)) this.addEdge(from, to);
     do this.removeShortcuts();
     while (this.joinSkipStopPair());
+    const stations = this.listStations();
+    this.hasLoop = this.listSegments().some(
+      ([from, to]) => stations.indexOf(to) < stations.indexOf(from),
+    );
   }
 
   listSegments(): [Node, Node][] {

@@ -24,11 +24,14 @@ export function labelDirection(
 ): string | null {
   const hopCounts = graph.measureHops(origin);
   const paths = patterns.flatMap(({ stations, departureFlags, runCount }) =>
-    stations.flatMap((station, index): OnwardPath[] =>
-      station === origin && departureFlags[index]
-        ? [{ stations: trimPath(stations.slice(index + 1), hopCounts, countLines), runCount }]
-        : [],
-    ),
+    stations.flatMap((station, index): OnwardPath[] => {
+      if (station !== origin || !departureFlags[index]) return [];
+      const onward = stations.slice(index + 1);
+      const isCircular = graph.hasLoop || onward.at(-1) === origin;
+      return [
+        { stations: isCircular ? trimPath(onward, hopCounts, countLines) : onward, runCount },
+      ];
+    }),
   );
   if (paths.length === 0) return null;
 
@@ -48,6 +51,7 @@ export function labelDirection(
   return (farthest.length > 0 ? farthest : common)
     .slice(0, MAX_NAME_COUNT)
     .map(({ name }) => name)
+    .sort()
     .join(' / ');
 }
 

@@ -17,6 +17,7 @@ const DEFAULT_COLOURS = [
   '#546E7A',
 ];
 const MAX_CODE_LENGTH = 2;
+const WORD = /[\p{L}\p{N}]+/gu;
 
 export type LineAppearance = Pick<Line, 'name' | 'code' | 'colour'>;
 
@@ -33,19 +34,17 @@ export function getDefaultColour(index: number): string {
 
 /** Each line's name, badge code and colour: from the network file, else the feed, else a default. */
 export function describeLines(lines: readonly LineSource[]): LineAppearance[] {
-  const getName = ({ settings, routes: [route] }: LineSource) =>
-    settings.name ?? (route?.longName || route?.shortName || settings.id);
-  const linesByName = groupBy(lines, getName);
+  const linesByName = groupBy(lines, getLineName);
   const usedCodes = new Set(lines.flatMap(({ settings }) => settings.code ?? []));
   let defaultColourCount = 0;
 
   return lines.map((line) => {
     const { settings, routes, stations } = line;
-    const name = getName(line);
+    const name = getLineName(line);
     const shortName = routes[0]?.shortName ?? '';
     const isAmbiguous = !settings.name && linesByName.get(name)!.length > 1;
     const codes = [shortName, findCodePrefix(stations), ...abbreviate(name)].filter(
-      (code) => code && code.length <= MAX_CODE_LENGTH,
+      (code) => code.match(WORD) && code.length <= MAX_CODE_LENGTH,
     );
     const code = settings.code ?? codes.find((item) => !usedCodes.has(item)) ?? codes[0] ?? '?';
     usedCodes.add(code);
@@ -57,6 +56,12 @@ export function describeLines(lines: readonly LineSource[]): LineAppearance[] {
       colour: settings.colour ?? routes[0]?.colour ?? getDefaultColour(defaultColourCount++),
     };
   });
+}
+
+/** A route without a name, or with a placeholder such as `-`, is named after its ends. */
+function getLineName({ settings, routes: [route], stations }: LineSource): string {
+  const routeName = [route?.longName, route?.shortName].find((name) => name?.match(WORD));
+  return settings.name ?? routeName ?? `${stations[0]?.name} – ${stations.at(-1)?.name}`;
 }
 
 /** The letters that most of the stations' numbers start with, such as `A` for `A-01`. */
@@ -72,11 +77,7 @@ function findCodePrefix(stations: StationDetails[]): string {
 
 /** The name's initial, then that with each further word's initial, then with each other letter. */
 function abbreviate(name: string): string[] {
-  const words =
-    name
-      .normalize('NFKC')
-      .toUpperCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = name.normalize('NFKC').toUpperCase().match(WORD) ?? [];
   const [initial = '', ...otherInitials] = words.map((word) => [...word][0]!);
   const otherLetters = [...words.join('')].slice(1);
   return ['', ...otherInitials, ...otherLetters].map((letter) => initial + letter);

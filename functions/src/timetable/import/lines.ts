@@ -5,7 +5,8 @@ import { labelDirection } from './directionLabels';
 import { describeLines } from './lineAppearance';
 import { LineGraph } from './LineGraph';
 import type { LineSettings, NetworkFile } from './networkFile';
-import { type OrientedPattern, orientPatterns, type Pattern } from './patterns';
+import { type Orientation, orientPatterns } from './orientation';
+import type { Pattern } from './patterns';
 import type { StationDetails } from './stations';
 import { getOrInsert, groupBy } from '../../collections';
 import { createFeedLimitError } from '../../gtfs/feedError';
@@ -13,10 +14,9 @@ import type { FeedRoute } from '../../gtfs/tables';
 
 const MAX_STATIONS_PER_LINE = 500;
 
-export interface LinePlan {
+export interface LinePlan extends Orientation {
   settings: LineSettings;
   routes: FeedRoute[];
-  patterns: OrientedPattern[];
   graph: LineGraph;
   /** In the order of `down` travel. */
   stations: StationDetails[];
@@ -47,13 +47,13 @@ export function planLines(
       const subject = `Line "${settings.id}" has ${stationCount} stations`;
       throw createFeedLimitError(subject, MAX_STATIONS_PER_LINE);
     }
-    const oriented = orientPatterns(linePatterns, settings);
-    const graph = new LineGraph(oriented.map((pattern) => pattern.downStations));
+    const orientation = orientPatterns(linePatterns, settings);
+    const graph = new LineGraph(orientation.patterns.map((pattern) => pattern.downStations));
     const listedIds = settings.stations ?? [];
     return {
       settings,
       routes: routeIds.map((id) => routes.get(id)!),
-      patterns: oriented,
+      ...orientation,
       graph,
       stations: graph
         .listStations()

@@ -1,8 +1,6 @@
 import { type LinePlan, listRouteIds } from './lines';
 import type { NetworkFile } from './networkFile';
-import { StationOrder } from './patterns';
 import { isRailRoute } from './railTrips';
-import { sumBy } from '../../collections';
 import type { FeedRoute } from '../../gtfs/tables';
 import type { YamlProblem } from '../../yaml/parseStaffYaml';
 
@@ -76,7 +74,7 @@ function* findUnknownRoutes(routeIds: string[], path: PropertyKey[], { routes }:
   }
 }
 
-function* checkStationList(listedIds: string[], { stations, patterns }: LinePlan) {
+function* checkStationList(listedIds: string[], { stations, isStationListReversed }: LinePlan) {
   const servedIds = stations.map(({ id }) => id);
   for (const [index, id] of listedIds.entries()) {
     if (!servedIds.includes(id)) yield `No train of this line stops at a station "${id}"`;
@@ -85,13 +83,5 @@ function* checkStationList(listedIds: string[], { stations, patterns }: LinePlan
   for (const id of servedIds) {
     if (!listedIds.includes(id)) yield `Trains of this line also stop at "${id}", which is missing`;
   }
-
-  const order = new StationOrder();
-  order.add(listedIds);
-  const agreement = sumBy(
-    patterns,
-    (pattern) =>
-      (pattern.direction === 'down' ? 1 : -1) * order.compare(pattern.stations.map(({ id }) => id)),
-  );
-  if (agreement < 0) yield 'The list runs up. Reverse it, or change upDirectionId';
+  if (isStationListReversed) yield 'The list runs up. Reverse it, or change upDirectionId';
 }
