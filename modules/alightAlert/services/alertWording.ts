@@ -4,14 +4,14 @@ import type { AlertFailure, AlightAlert, WrongTrain } from '../validation/alertS
 export const UNSUPPORTED_TEXT = 'Alighting alerts are available on selected limited expresses.';
 
 /** Shown both as a notification and on the alert's screen. */
-export interface Notice {
+export interface NoticeText {
   title: string;
   body: string;
 }
 
-export function describeFailure(failure: AlertFailure, destinationName: string): Notice {
+export function describeFailure(failure: AlertFailure, destinationName: string): NoticeText {
   const noAlert = `You won't be alerted for ${destinationName}.`;
-  const notices: Record<AlertFailure, Notice> = {
+  const notices: Record<AlertFailure, NoticeText> = {
     timeout: {
       title: "We couldn't find your train",
       body: `No supported train was nearby for ${WAITING_TIMEOUT_MINUTES} minutes. ${noAlert}`,
@@ -37,7 +37,7 @@ export function describeFailure(failure: AlertFailure, destinationName: string):
   return notices[failure];
 }
 
-export function describeWrongTrain({ reason }: WrongTrain, destinationName: string): Notice {
+export function describeWrongTrain({ reason }: WrongTrain, destinationName: string): NoticeText {
   const titles: Record<WrongTrain['reason'], string> = {
     headingAway: `This train is heading away from ${destinationName}`,
     notStopping: `This train doesn't go to ${destinationName}`,
@@ -49,8 +49,8 @@ export function describeWrongTrain({ reason }: WrongTrain, destinationName: stri
 export function describeWarning(
   warning: NonNullable<AlightAlert['warning']>,
   destinationName: string,
-): Notice {
-  const notices: Record<typeof warning, Notice> = {
+): NoticeText {
+  const notices: Record<typeof warning, NoticeText> = {
     finalLeg: {
       title: `Approaching ${destinationName}`,
       body: "It's the next stop. Get ready to get off.",
@@ -64,14 +64,14 @@ export function describeWarning(
   return notices[warning];
 }
 
-export function describeEstimate(destinationName: string): Notice {
+export function describeEstimate(destinationName: string): NoticeText {
   return {
     title: `${destinationName} should be the next stop`,
     body: 'This is an estimate. Check the display on board, and get ready to get off.',
   };
 }
 
-export function describeReminder(destinationName: string): Notice {
+export function describeReminder(destinationName: string): NoticeText {
   return {
     title: `Almost at ${destinationName}`,
     body: 'You should arrive within about 2 minutes. Gather your things.',

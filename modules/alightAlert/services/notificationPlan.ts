@@ -6,7 +6,7 @@ import {
   describeReminder,
   describeWarning,
   describeWrongTrain,
-  type Notice,
+  type NoticeText,
 } from './alertWording';
 import { getWaitingDeadlineMs } from './boarding';
 import type { AlightAlert, Journey, NotificationLedger } from '../validation/alertSchema';
@@ -18,7 +18,7 @@ const MIN_FINAL_LEG_FOR_REMINDER_MS = 5 * millisecondsInMinute;
 const MIN_RESCHEDULE_LEAD_MS = 3 * millisecondsInMinute;
 const IMMEDIATELY = 0;
 
-export interface PlannedNotification extends Notice {
+export interface PlannedNotification extends NoticeText {
   id: string;
   dueAtMs: number;
 }
@@ -35,7 +35,7 @@ export function planNotifications(alert: AlightAlert | null): PlannedNotificatio
   if (!alert || alert.state === 'cancelled') return [];
   const { id, state, destinationName, journey, failure, warning, wrongTrains } = alert;
   const plan: PlannedNotification[] = [];
-  const add = (name: string, dueAtMs: number, notice: Notice) =>
+  const add = (name: string, dueAtMs: number, notice: NoticeText) =>
     plan.push({ id: `${id}/${name}`, dueAtMs, ...notice });
 
   if (state === 'waiting' || failure === 'timeout') {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import type { BluetoothStatus } from '@/services/BeaconScanner';
@@ -17,16 +17,22 @@ export function useBluetoothStatus() {
     gcTime: 0,
   });
 
-  useEffect(
-    () => beaconScanner.subscribeToStatus((next) => queryClient.setQueryData(QUERY_KEY, next)),
-    [beaconScanner, queryClient],
+  const setStatus = useCallback(
+    async (next: BluetoothStatus) => {
+      // A read that began during a permission prompt must not overwrite the answer.
+      await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+      queryClient.setQueryData(QUERY_KEY, next);
+      return next;
+    },
+    [queryClient],
   );
 
-  async function requestAccess(): Promise<BluetoothStatus> {
-    const next = await beaconScanner.requestAccess();
-    queryClient.setQueryData(QUERY_KEY, next);
-    return next;
-  }
+  const requestAccess = useCallback(
+    () => beaconScanner.requestAccess().then(setStatus),
+    [beaconScanner, setStatus],
+  );
+
+  useEffect(() => beaconScanner.subscribeToStatus(setStatus), [beaconScanner, setStatus]);
 
   return { status, requestAccess };
 }

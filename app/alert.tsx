@@ -1,0 +1,1 @@
+export { AlertScreen as default } from '@/modules/alightAlert/components/AlertScreen';
