@@ -35,9 +35,29 @@ function getSmoothedDirection(edge: TrackEdge): Point {
   );
 }
 
-function roundToOctant({ x, y }: Point): Point {
-  const angle = Math.round(Math.atan2(y, x) / OCTANT_RADIANS) * OCTANT_RADIANS;
-  return { x: Math.cos(angle), y: Math.sin(angle) };
+/** The angle at which `edge` leaves `node`, in octants from 0 to 8. */
+function getLeavingAngle(edge: TrackEdge, node: TrackNode, heading: Point): number {
+  const angle = Math.atan2(heading.y, heading.x) / OCTANT_RADIANS;
+  return (angle + (edge.from === node ? 8 : 12)) % 8;
+}
+
+/** Rounds a heading to 45°. Of two edges that leave a junction together, the worse fit turns aside. */
+function roundToOctant(edge: TrackEdge, getHeading: (edge: TrackEdge) => Point): Point {
+  const heading = getHeading(edge);
+  const exactOctant = getLeavingAngle(edge, edge.from, heading);
+  let octant = Math.round(exactOctant);
+  const error = exactOctant - octant;
+  for (const node of [edge.from, edge.to].filter(({ edges }) => edges.length > 2)) {
+    const ownOctant = Math.round(getLeavingAngle(edge, node, heading)) % 8;
+    for (const sibling of node.edges.filter((other) => other !== edge)) {
+      const angle = getLeavingAngle(sibling, node, getHeading(sibling));
+      const siblingError = angle - Math.round(angle);
+      if (Math.round(angle) % 8 === ownOctant && Math.abs(error) > Math.abs(siblingError)) {
+        octant += Math.sign(error - siblingError);
+      }
+    }
+  }
+  return { x: Math.cos(octant * OCTANT_RADIANS), y: Math.sin(octant * OCTANT_RADIANS) };
 }
 
 /** Turns `edge` to `direction`, and brings its length toward its minimum and never below. */
@@ -125,17 +145,17 @@ export function applyGeographicLayout(graph: TrackGraph): void {
   // Even out the spacing, then choose each run's octant, then straighten every edge.
   relaxGraph(graph, {
     iterationCount: 1000,
-    contractionRate: 0.1,
+    contractionRate: 0.3,
     getHeading: (edge) => headings.get(edge) ?? getOwnDirection(edge),
   });
   relaxGraph(graph, {
     iterationCount: 60,
     contractionRate: 0.02,
-    getHeading: (edge) => roundToOctant(getSmoothedDirection(edge)),
+    getHeading: (edge) => roundToOctant(edge, getSmoothedDirection),
   });
   relaxGraph(graph, {
     iterationCount: 2000,
     contractionRate: 0.002,
-    getHeading: (edge) => roundToOctant(getOwnDirection(edge)),
+    getHeading: (edge) => roundToOctant(edge, getOwnDirection),
   });
 }

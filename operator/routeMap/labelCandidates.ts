@@ -13,6 +13,7 @@ const MARKER_GAP = 3;
 /** A wider name is preferably set on two lines. */
 const PREFERRED_MAX_WIDTH = 130;
 const OTHER_SIDE_COST = 20;
+const WEDGE_DISTANCE = 60;
 const ORIGIN = { x: 0, y: 0 };
 
 interface Placement {
@@ -22,6 +23,7 @@ interface Placement {
   y: number;
   cost: number;
   rotationDegrees?: number;
+  minDistance?: number;
 }
 
 const PLACEMENTS: Placement[] = [
@@ -35,6 +37,11 @@ const PLACEMENTS: Placement[] = [
   { side: 'left', x: -1, y: 1, cost: 2 },
   { side: 'above', x: 1, y: -1, cost: 6, rotationDegrees: -45 },
   { side: 'below', x: -1, y: 1, cost: 7, rotationDegrees: -45 },
+  // In the wedge between a horizontal and a diagonal track, at a junction with no free side.
+  { side: 'right', x: 1, y: -0.45, cost: 12, minDistance: WEDGE_DISTANCE },
+  { side: 'right', x: 1, y: 0.45, cost: 12, minDistance: WEDGE_DISTANCE },
+  { side: 'left', x: -1, y: -0.45, cost: 12, minDistance: WEDGE_DISTANCE },
+  { side: 'left', x: -1, y: 0.45, cost: 12, minDistance: WEDGE_DISTANCE },
 ];
 
 export interface LabelRequest {
@@ -85,7 +92,7 @@ function drawRows(rows: string[], origin: Point, placement: Placement, isBold: b
 /** Moves the label away from the station until it clears the marker. */
 function drawLabel(rows: string[], placement: Placement, request: LabelRequest): Drawing {
   const direction = getDirection(ORIGIN, placement);
-  for (let distance = LINE_HEIGHT; ; distance += 2) {
+  for (let distance = placement.minDistance ?? LINE_HEIGHT; ; distance += 2) {
     const origin = movePoint(request.centre, direction, distance);
     const label = drawRows(rows, origin, placement, request.isBold);
     const isClear = label.areas.every((area) =>

@@ -43,3 +43,22 @@ export function expandRegion(region: Region, ratio: number, bounds: Size): Regio
     height: Math.min(bounds.height, region.y + region.height * (1 + ratio)) - y,
   };
 }
+
+interface Zoom {
+  containerSize: Size;
+  scale: number;
+  translateX: number;
+  translateY: number;
+}
+
+/** The part of `map` in the viewport, when it is centred at `fitScale` and then zoomed. */
+export function getVisibleRegion(map: Size, fitScale: number, zoom: Zoom): Region {
+  const scale = fitScale * zoom.scale;
+  const { width, height } = zoom.containerSize;
+  return {
+    x: map.width / 2 - (width / 2 + zoom.translateX) / scale,
+    y: map.height / 2 - (height / 2 + zoom.translateY) / scale,
+    width: width / scale,
+    height: height / scale,
+  };
+}

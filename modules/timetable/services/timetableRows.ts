@@ -1,5 +1,5 @@
 import type { Direction } from '@ekimae/contract/primitives';
-import { getServiceDate } from '@ekimae/contract/serviceTime';
+import { formatClockTime, getServiceDate } from '@ekimae/contract/serviceTime';
 import type { CalendarDay, TimetableEntry, UtcOffset } from '@ekimae/contract/timetable';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
@@ -18,6 +18,8 @@ export interface ScheduledTrain {
   entry: TimetableEntry;
   serviceDate: string;
   departureMs: number;
+  /** `HH:mm`. It differs from `entry.time` on the night that the clocks change. */
+  time: string;
   isLastTrain: boolean;
 }
 
@@ -28,16 +30,22 @@ export type TimetableRow =
 export function listTrains(
   { day, entries }: DayTimetable,
   { lineId, direction }: LineDirection,
+  utcOffsets: readonly UtcOffset[],
 ): ScheduledTrain[] {
   const dayStartMs = Date.parse(day.serviceDayStartAt);
   return entries
     .filter((entry) => entry.lineId === lineId && entry.direction === direction)
-    .map((entry, index, all) => ({
-      entry,
-      serviceDate: day.date,
-      departureMs: dayStartMs + entry.departureSeconds * millisecondsInSecond,
-      isLastTrain: index === all.length - 1,
-    }));
+    .map((entry, index, all) => {
+      const departureMs = dayStartMs + entry.departureSeconds * millisecondsInSecond;
+      const time = formatClockTime(departureMs, utcOffsets);
+      return {
+        entry,
+        serviceDate: day.date,
+        departureMs,
+        time,
+        isLastTrain: index === all.length - 1,
+      };
+    });
 }
 
 /**
@@ -51,9 +59,9 @@ export function mergeTrains(
   utcOffsets: readonly UtcOffset[],
 ): ScheduledTrain[] {
   const overlappingTrains = adjacentTimetables
-    .flatMap((adjacent) => listTrains(adjacent, lineDirection))
+    .flatMap((adjacent) => listTrains(adjacent, lineDirection, utcOffsets))
     .filter((train) => getServiceDate(train.departureMs, utcOffsets) === timetable.day.date);
-  return [...overlappingTrains, ...listTrains(timetable, lineDirection)].sort(
+  return [...overlappingTrains, ...listTrains(timetable, lineDirection, utcOffsets)].sort(
     (a, b) => a.departureMs - b.departureMs,
   );
 }
@@ -62,9 +70,9 @@ export function mergeTrains(
 export function buildRows(trains: readonly ScheduledTrain[]): TimetableRow[] {
   return trains.flatMap((train, index): TimetableRow[] => {
     const key = `${train.entry.tripId}@${train.departureMs}`;
-    const hour = train.entry.time.slice(0, 2);
+    const hour = train.time.slice(0, 2);
     const trainRow = { kind: 'train', key, train } as const;
-    if (trains[index - 1]?.entry.time.startsWith(hour)) return [trainRow];
+    if (trains[index - 1]?.time.startsWith(hour)) return [trainRow];
     return [{ kind: 'hour', key: `hour ${key}`, label: `${hour}:00` }, trainRow];
   });
 }
@@ -79,7 +87,7 @@ export function findNextTrainIndex(rows: readonly TimetableRow[], nowMs: number)
   return rows.findIndex((row) => row.kind === 'train' && !hasDeparted(row.train, nowMs));
 }
 
-/** The instant on `day` that has the same time of day as `nowMs` has on `today`. */
-export function getSameTimeOnDay(nowMs: number, today: CalendarDay, day: CalendarDay): number {
-  return nowMs + Date.parse(day.serviceDayStartAt) - Date.parse(today.serviceDayStartAt);
+/** The time from an instant on `today` to the same time of day on `day`. */
+export function getDayOffsetMs(today: CalendarDay, day: CalendarDay): number {
+  return Date.parse(day.serviceDayStartAt) - Date.parse(today.serviceDayStartAt);
 }

@@ -1,6 +1,7 @@
 import type { Trip, TripStop } from '@ekimae/contract/live';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-/** `current`: the train stands there. `next`: it is the first stop that the train will reach. */
+/** `current`: the train stands there. `next`: the train is running to it. */
 export type StopPhase = 'passed' | 'current' | 'next' | 'upcoming';
 
 export interface TimelineStop {
@@ -12,6 +13,8 @@ export interface TimelineStop {
   /** The departure, except at the stop where the journey ends. */
   scheduledMs: number;
   expectedMs: number;
+  /** Whole minutes late, rounded down. */
+  delayMin: number;
 }
 
 /** The index of the last stop that the train has reached (-1 for none), and whether it is there. */
@@ -39,19 +42,37 @@ export function listTimelineStops(
   function getPhase(index: number): StopPhase {
     if (index === train.index && train.isStanding) return 'current';
     if (index <= train.index) return 'passed';
-    return index === nextIndex && !train.isStanding ? 'next' : 'upcoming';
+    return index === nextIndex && train.index >= 0 && !train.isStanding ? 'next' : 'upcoming';
   }
 
-  return trip.stops.map((stop, index) => ({
-    stop,
-    index,
-    phase: getPhase(index),
-    isCancelled: isCancelled(stop),
-    scheduledMs: Date.parse(
-      index === arrivalIndex ? stop.scheduledArrivalAt : stop.scheduledDepartureAt,
-    ),
-    expectedMs: Date.parse(
-      index === arrivalIndex ? stop.expectedArrivalAt : stop.expectedDepartureAt,
-    ),
-  }));
+  return trip.stops.map((stop, index) => {
+    const isArrival = index === arrivalIndex;
+    const scheduledMs = Date.parse(isArrival ? stop.scheduledArrivalAt : stop.scheduledDepartureAt);
+    const expectedMs = Date.parse(isArrival ? stop.expectedArrivalAt : stop.expectedDepartureAt);
+    return {
+      stop,
+      index,
+      phase: getPhase(index),
+      isCancelled: isCancelled(stop),
+      scheduledMs,
+      expectedMs,
+      delayMin: Math.max(0, Math.floor((expectedMs - scheduledMs) / millisecondsInMinute)),
+    };
+  });
+}
+
+/** The rider's stop: of two calls at one station on a loop, the first that is still to come. */
+export function findRiderStop(stops: readonly TimelineStop[], stationId: string | undefined) {
+  const calls = stops.filter(({ stop }) => stop.stationId === stationId);
+  return calls.find(({ phase }) => phase !== 'passed') ?? calls[0];
+}
+
+/** Fewer stops than this take no more room than the button that would reveal them. */
+const MIN_COLLAPSED_STOP_COUNT = 3;
+
+/** The first stop worth showing: the one before the train, or the rider's if that is earlier. */
+export function getFirstRelevantIndex(stops: readonly TimelineStop[], riderStop?: TimelineStop) {
+  const lastPassedIndex = stops.findIndex(({ phase }) => phase !== 'passed') - 1;
+  const index = Math.min(lastPassedIndex, riderStop?.index ?? lastPassedIndex);
+  return index >= MIN_COLLAPSED_STOP_COUNT ? index : 0;
 }

@@ -1,0 +1,1 @@
+export { PositionsScreen as default } from '@/modules/positions/components/PositionsScreen';

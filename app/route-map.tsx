@@ -1,0 +1,1 @@
+export { RouteMapScreen as default } from '@/modules/routeMap/components/RouteMapScreen';

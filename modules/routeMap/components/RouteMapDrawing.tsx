@@ -1,0 +1,80 @@
+import type { RouteMap } from '@ekimae/contract/routeMap';
+import { memo } from 'react';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+
+import { FONT_FAMILIES } from '@/constants/typography';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import type { Region } from '../services/mapGeometry';
+
+const HIGHLIGHT_RADIUS = 26;
+
+interface RouteMapDrawingProps {
+  routeMap: RouteMap;
+  /** The part of the map to draw. */
+  region: Region;
+  /** Points of the view per point of the map. */
+  scale: number;
+  highlightedStationId: string | undefined;
+}
+
+export function RouteMapDrawing({
+  routeMap,
+  region,
+  scale,
+  highlightedStationId,
+}: RouteMapDrawingProps) {
+  const { colours } = useAppTheme();
+  const highlight = routeMap.targets.find(({ stationId }) => stationId === highlightedStationId);
+  return (
+    <Svg
+      width={region.width * scale}
+      height={region.height * scale}
+      viewBox={`${region.x} ${region.y} ${region.width} ${region.height}`}
+      preserveAspectRatio="none"
+    >
+      {highlight && (
+        <Circle
+          cx={highlight.centre.x}
+          cy={highlight.centre.y}
+          r={HIGHLIGHT_RADIUS}
+          fill={colours.accent}
+          opacity={0.35}
+        />
+      )}
+      <MapElements routeMap={routeMap} textColour={colours.text} />
+    </Svg>
+  );
+}
+
+/** Memoised, so that a change of region does not re-render several hundred elements. */
+const MapElements = memo(function MapElements({
+  routeMap,
+  textColour,
+}: {
+  routeMap: RouteMap;
+  textColour: string;
+}) {
+  const resolvePaint = (paint: string) => (paint === 'currentColor' ? textColour : paint);
+  return (
+    <G strokeLinecap="round" strokeLinejoin="round">
+      {routeMap.shapes.map((shape, index) => (
+        <Path key={index} {...shape} stroke={resolvePaint(shape.stroke)} />
+      ))}
+      {routeMap.texts.map(
+        ({ text, x, y, fill, fontSize, isBold, anchor, rotationDegrees }, index) => (
+          <Text
+            key={index}
+            transform={`translate(${x} ${y}) rotate(${rotationDegrees})`}
+            fill={resolvePaint(fill)}
+            fontSize={fontSize}
+            fontFamily={isBold ? FONT_FAMILIES.bold : FONT_FAMILIES.medium}
+            textAnchor={anchor}
+          >
+            {text}
+          </Text>
+        ),
+      )}
+    </G>
+  );
+});

@@ -1,0 +1,23 @@
+import type { CalendarDay } from '@ekimae/contract/timetable';
+import { useMemo } from 'react';
+
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useServices } from '@/hooks/useServices';
+import { createTimetableQuery } from '@/modules/departures/services/timetableQuery';
+
+import type { DayTimetable } from '../services/timetableRows';
+
+/** A station's timetable on `day`. A day without a schedule makes no request. */
+export function useDayTimetable(stationId: string, day: CalendarDay | undefined) {
+  const scheduleId = day?.scheduleId ?? '';
+  const query = useScreenQuery({
+    ...createTimetableQuery(useServices(), stationId, scheduleId),
+    enabled: scheduleId !== '',
+  });
+  const entries = query.data;
+  const timetable = useMemo(
+    (): DayTimetable | undefined => day && entries && { day, entries },
+    [day, entries],
+  );
+  return { query, timetable };
+}

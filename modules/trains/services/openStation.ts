@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openStation(stationId: string): void {
+  router.push({ pathname: '/stations/[stationId]', params: { stationId } });
+}
