@@ -7,6 +7,7 @@ import { registerBackgroundTasks } from '@/modules/push/services/registerBackgro
 import { createDevServices, type DevServices } from './createDevServices';
 import { devSettings } from './devSettings';
 import { FakeNotificationBanner } from './fakes/FakeNotificationBanner';
+import { BeaconSection } from './panel/BeaconSection';
 import { ConnectionSection } from './panel/ConnectionSection';
 import { ControlPanel } from './panel/ControlPanel';
 import { PushSection } from './panel/PushSection';
@@ -33,6 +34,7 @@ function DevApp() {
           onBackendChange={() => services.queryClient.invalidateQueries()}
         >
           <ConnectionSection offlineSwitch={services.offlineSwitch} />
+          <BeaconSection scanner={services.beaconScanner} />
           <PushSection {...services} />
         </ControlPanel>
       )}

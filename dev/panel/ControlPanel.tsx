@@ -22,6 +22,11 @@ interface ControlPanelProps extends PropsWithChildren {
   onBackendChange(): void;
 }
 
+/** A frozen clock stays frozen. */
+function synchronizeClock(clock: AdjustableClock, backendNowMs: number): void {
+  clock.advanceBy(backendNowMs - clock.getNowMs());
+}
+
 /** A tab at the screen's edge that opens the controls. `children` are the sections of the fakes. */
 export function ControlPanel(props: ControlPanelProps) {
   const { clock } = props;
@@ -30,7 +35,7 @@ export function ControlPanel(props: ControlPanelProps) {
   useEffect(() => {
     // The open panel reports an unreachable control server.
     fetchFromControl<ControlState>('/state').then(
-      ({ nowMs }) => clock.runFrom(nowMs),
+      ({ nowMs }) => synchronizeClock(clock, nowMs),
       () => {},
     );
   }, [clock]);
@@ -62,7 +67,7 @@ function OpenPanel({
 }: ControlPanelProps & { onClose(): void }) {
   const { data: state, error: stateError } = useControlQuery<ControlState>('/state');
   const command = useControlCommand(({ nowMs }) => {
-    clock.runFrom(nowMs);
+    synchronizeClock(clock, nowMs);
     onBackendChange();
   });
   const sendCommand = (path: string, body: object) => command.mutate({ path, body });

@@ -8,7 +8,6 @@ import { dragByTouch, type DragOptions } from './touch';
 const IDLE_DURATION_MS = 400;
 const IDLE_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 50;
-const SWIPE_START_FRACTION = 0.85;
 const SWIPE_WIDTH_FRACTION = 0.7;
 
 /** The app in one browser page, with storage of its own. */
@@ -72,14 +71,11 @@ export class Phone {
     await byLabel.or(this.getByText(name)).first().tap();
   }
 
+  /** Swipes across the screen at the height of `locator`. */
   async swipe(locator: Locator, direction: 'left' | 'right'): Promise<void> {
-    const distance = (this.page.viewportSize()?.width ?? 0) * SWIPE_WIDTH_FRACTION;
-    await this.drag(
-      locator,
-      direction === 'left'
-        ? { deltaX: -distance, startFraction: SWIPE_START_FRACTION }
-        : { deltaX: distance, startFraction: 1 - SWIPE_START_FRACTION },
-    );
+    const width = this.page.viewportSize()?.width ?? 0;
+    const deltaX = width * SWIPE_WIDTH_FRACTION * (direction === 'left' ? -1 : 1);
+    await this.drag(locator, { startX: (width - deltaX) / 2, deltaX });
   }
 
   async drag(locator: Locator, options: DragOptions): Promise<void> {

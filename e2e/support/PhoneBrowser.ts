@@ -89,6 +89,8 @@ export class PhoneBrowser {
       storageState: { cookies: [], origins: [{ origin, localStorage }] },
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    // Metro's sockets would reload the page whenever a source file is saved.
+    await context.routeWebSocket(/./, () => {});
     const page = await context.newPage();
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {

@@ -10,21 +10,21 @@ export interface DragOptions {
   deltaY?: number;
   /** How long the finger rests before it moves, for gestures that start with a long press. */
   holdMs?: number;
-  /** Where the finger lands, as a fraction of the element's width. */
-  startFraction?: number;
+  /** Where the finger lands, in points from the screen's left. By default, the element's centre. */
+  startX?: number;
 }
 
 /** Gesture handlers lose mouse drags in Chromium, so this sends touch events. */
 export async function dragByTouch(
   session: CDPSession,
   locator: Locator,
-  { deltaX = 0, deltaY = 0, holdMs = 0, startFraction = 0.5 }: DragOptions,
+  { deltaX = 0, deltaY = 0, holdMs = 0, startX }: DragOptions,
 ): Promise<void> {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`Cannot drag ${locator}: it is not visible.`);
   const getTouchPoints = (progress: number) => [
     {
-      x: box.x + box.width * startFraction + deltaX * progress,
+      x: (startX ?? box.x + box.width / 2) + deltaX * progress,
       y: box.y + box.height / 2 + deltaY * progress,
     },
   ];
