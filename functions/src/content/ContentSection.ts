@@ -3,9 +3,10 @@ import type { z } from 'zod';
 
 import type { Backend } from '../backend';
 
-/** An image that was uploaded with a content file. `id` is the SHA-256 of its bytes. */
+/** An image that was uploaded with a content file. */
 export interface ContentImage {
-  id: string;
+  /** The SHA-256 of the bytes, and the extension of their format. */
+  fileName: string;
   width: number;
   height: number;
 }
@@ -23,8 +24,8 @@ export interface ItemContext {
   reportProblem(path: PropertyKey[], message: string): void;
   /** Adds a line to the command's output. */
   addNote(text: string): void;
-  /** Stores the uploaded file `fileName`, or reports a problem at `path` and returns null. */
-  addImage(path: PropertyKey[], fileName: string): ContentImage | null;
+  /** Stores the upload named `filePath`, or reports a problem at `path` and returns null. */
+  addImage(path: PropertyKey[], filePath: string): ContentImage | null;
 }
 
 /**
