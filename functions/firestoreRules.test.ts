@@ -12,9 +12,7 @@ const MEMBER = { version: 1, email: 'owner@example.test', nickname: 'Owner', bir
 const OWNED_COLLECTIONS = [`${MEMBER_PATH}/stamps`, `${MEMBER_PATH}/holdings`];
 const SERVER_ONLY_COLLECTIONS = [
   'alertWatches',
-  'busReleases',
-  'busReleases/a/stations',
-  'busState',
+  'busChunks',
   'content',
   'devices',
   'images',

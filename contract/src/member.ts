@@ -46,7 +46,8 @@ export const codeSchema = halfWidthTextSchema
 function createBirthYearSchema(currentYear: number) {
   const message = `Enter a year from ${MIN_BIRTH_YEAR} to ${currentYear}`;
   return z
-    .union([z.number(), halfWidthTextSchema.regex(/^\d{4}$/, message).transform(Number)], message)
+    .union([z.number(), halfWidthTextSchema], message)
+    .transform(Number)
     .pipe(z.int(message).min(MIN_BIRTH_YEAR, message).max(currentYear, message));
 }
 

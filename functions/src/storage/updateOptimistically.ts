@@ -26,11 +26,11 @@ export interface Decision<Data, Result> {
  */
 export async function updateOptimistically<Data extends object, Result>(
   reference: DocumentReference,
-  decide: (current: Data | undefined) => Decision<Data, Result>,
+  decide: (current: Data | undefined) => Decision<Data, Result> | Promise<Decision<Data, Result>>,
 ): Promise<Result> {
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
     const snapshot = await reference.get();
-    const { data, result } = decide(snapshot.data() as Data | undefined);
+    const { data, result } = await decide(snapshot.data() as Data | undefined);
     if (!data) return result;
     try {
       if (snapshot.exists) await reference.update(data, { lastUpdateTime: snapshot.updateTime });
