@@ -46,3 +46,23 @@ export function describeBoardingCars(boardingCars: BoardingCars, kinds = ACCESS_
     .map((kind) => `${ACCESS_LABELS[kind]}: ${formatCars(boardingCars[kind])}`)
     .join(' · ');
 }
+
+export interface BoardingAdvice {
+  /** The cars that `headline` names. */
+  cars: number[];
+  /** Such as `Board car 4 for the lift`. */
+  headline: string;
+  /** The other ways off the platform. Empty when there is none. */
+  alternatives: string;
+}
+
+export function getBoardingAdvice(boardingCars: BoardingCars): BoardingAdvice {
+  const bestKind = ACCESS_KINDS.find((kind) => boardingCars[kind].length > 0) ?? 'stairs';
+  const cars = boardingCars[bestKind];
+  const otherKinds = ACCESS_KINDS.filter((kind) => kind !== bestKind);
+  return {
+    cars,
+    headline: `Board ${formatCars(cars, 'or')} for the ${bestKind}`,
+    alternatives: describeBoardingCars(boardingCars, otherKinds),
+  };
+}

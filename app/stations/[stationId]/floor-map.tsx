@@ -1,0 +1,1 @@
+export { FloorMapScreen as default } from '@/modules/stations/components/FloorMapScreen';

@@ -1,0 +1,1 @@
+export { StationDetailScreen as default } from '@/modules/stations/components/StationDetailScreen';

@@ -1,0 +1,1 @@
+export { StationLayoutScreen as default } from '@/modules/stations/components/StationLayoutScreen';

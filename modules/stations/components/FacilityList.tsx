@@ -1,0 +1,77 @@
+import type { Facility } from '@ekimae/contract/stationDetail';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
+import { AccessIcon } from './AccessIcon';
+import { FACILITY_LABELS } from '../services/facilityLabels';
+
+const MIN_TWO_COLUMN_WIDTH = 360;
+const ICON_SIZE = 20;
+
+export function FacilityList({ facilities }: { facilities: Facility[] }) {
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  // A kind that a later server added has nothing to show without its note.
+  const shownFacilities = facilities.filter(({ kind, note }) => kind !== 'other' || note);
+  if (shownFacilities.length === 0) {
+    return <Notice icon="accessibility-outline" title="Facility details aren't available here" />;
+  }
+  const hasTwoColumns = !isLargeText && width >= MIN_TWO_COLUMN_WIDTH;
+  return (
+    <Card style={styles.grid}>
+      {shownFacilities.map((facility, index) => (
+        <View key={index} accessible style={[styles.cell, hasTwoColumns && styles.halfCell]}>
+          <FacilityItem facility={facility} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function FacilityItem({ facility: { kind, note } }: { facility: Facility }) {
+  const { colours } = useAppTheme();
+  const { label, icon } = FACILITY_LABELS[kind];
+  const [title, subtitle] = kind === 'other' ? [note, null] : [label, note];
+  return (
+    <>
+      <View style={[styles.tile, { backgroundColor: colours.accentSoft }]}>
+        {icon === 'lift' || icon === 'escalator' ? (
+          <AccessIcon kind={icon} size={ICON_SIZE} colour={colours.accentText} />
+        ) : (
+          <Icon name={icon} size={ICON_SIZE} colour={colours.accentText} />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="caption" weight="semibold">
+          {title}
+        </AppText>
+        {subtitle !== null && (
+          <AppText variant="caption" isMuted>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  halfCell: { width: '50%', paddingRight: SPACING.xs },
+  tile: {
+    width: 36,
+    height: 36,
+    borderRadius: RADIUS.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  texts: { flex: 1 },
+});
