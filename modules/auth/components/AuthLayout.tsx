@@ -1,0 +1,16 @@
+import { Stack, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useMember } from '../hooks/useMember';
+
+/** Once the rider is signed in, returns to the screen that opened this stack. */
+export function AuthLayout() {
+  const navigation = useNavigation();
+  const isSignedIn = useMember() !== null;
+
+  useEffect(() => {
+    if (isSignedIn) navigation.goBack();
+  }, [isSignedIn, navigation]);
+
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
