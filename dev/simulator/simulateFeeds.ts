@@ -1,5 +1,6 @@
 import type { FeedKind } from '@ekimae/contract/realtimeFeed';
 
+import { formatFeedTime } from '@/functions/src/gtfs/feedTime';
 import {
   type Feed,
   type FeedEntity,
@@ -101,15 +102,11 @@ function simulateRun(run: SimulatedRun, now: number): FeedEntity {
 }
 
 function describeTrip({ trip, day }: SimulatedRun): TripDescriptor {
-  const { startSeconds } = trip;
-  const startTime = [startSeconds / 3600, (startSeconds / 60) % 60, startSeconds % 60]
-    .map((part) => String(Math.floor(part)).padStart(2, '0'))
-    .join(':');
   return {
     tripId: trip.feedTripId,
     routeId: trip.routeId,
     startDate: day.date.replaceAll('-', ''),
-    startTime,
+    startTime: formatFeedTime(trip.startSeconds),
   };
 }
 

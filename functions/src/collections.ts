@@ -24,3 +24,12 @@ export function sumBy<Item>(items: Iterable<Item>, getValue: (item: Item) => num
 export function listAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index]!, item]);
 }
+
+/** The first item with the lowest cost. */
+export function findMinimum<Item>(
+  items: readonly Item[],
+  getCost: (item: Item) => number,
+): Item | undefined {
+  const costs = items.map(getCost);
+  return items[costs.indexOf(Math.min(...costs))];
+}

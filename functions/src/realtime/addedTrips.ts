@@ -2,12 +2,12 @@ import type { Line } from '@ekimae/contract/network';
 import { getServiceDate } from '@ekimae/contract/serviceTime';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { findMinimum } from './collections';
+import { findMinimum } from '../collections';
 import { FeedError } from './FeedError';
-import { parseStartDate, parseStartTime, type StopTimeEvent, type TripUpdate } from './feedMessage';
-import { toCallReference } from './matchCall';
+import { parseStartDate, type StopTimeEvent, type TripUpdate } from './feedMessage';
 import type { MatchContext } from './matchTrip';
 import type { TripInstance } from './trainRun';
+import { parseFeedTime } from '../gtfs/feedTime';
 import type { Call } from '../timetable/Release';
 import type { ServiceDay } from '../timetable/ServiceDay';
 
@@ -30,7 +30,7 @@ export function buildAddedTrip(context: MatchContext, update: TripUpdate): TripI
   const line = findMinimum(lines, (other) => -listStationIndexes(other, calls).length);
   const [firstIndex, secondIndex] = line ? listStationIndexes(line, calls) : [];
   if (!line || firstIndex === undefined || secondIndex === undefined) {
-    throw new FeedError('invalid_trip', 'an added trip needs times at two stations of one line');
+    throw new FeedError('invalid_trip', 'it is added, and has no two timed stops on one line');
   }
   const destination = day.release.getStation(calls.at(-1)!.stationId)!.name;
   return {
@@ -51,8 +51,8 @@ export function buildAddedTrip(context: MatchContext, update: TripUpdate): TripI
 export function buildDuplicatedTrip(context: MatchContext, update: TripUpdate): TripInstance {
   const { tripId, startDate, startTime } = update.tripProperties ?? {};
   const date = parseStartDate(startDate);
-  const startSeconds = parseStartTime(startTime);
-  if (!tripId || !date || startSeconds === undefined) {
+  const startSeconds = parseFeedTime(startTime ?? '');
+  if (!tripId || !date || startSeconds === null) {
     throw new FeedError('invalid_trip', 'trip_properties needs trip_id, start_date and start_time');
   }
   const day = context.timetable.getServiceDay(date);
@@ -72,8 +72,9 @@ export function buildDuplicatedTrip(context: MatchContext, update: TripUpdate): 
 }
 
 function findServiceDay({ timetable, observedAtMs }: MatchContext, update: TripUpdate): ServiceDay {
-  const references = (update.stopTimeUpdate ?? []).map(toCallReference);
-  const timesMs = references.flatMap(({ timeMs }) => timeMs ?? []);
+  const timesMs = (update.stopTimeUpdate ?? [])
+    .flatMap(({ arrival, departure }) => [arrival, departure])
+    .flatMap((event) => (event?.time ? event.time * 1000 : []));
   if (timesMs.some((timeMs) => Math.abs(timeMs - observedAtMs) > MAX_ADDED_TRIP_DISTANCE_MS)) {
     throw new FeedError('invalid_trip', "its times are over a week from the feed's timestamp");
   }

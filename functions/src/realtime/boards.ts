@@ -2,7 +2,7 @@ import type { Board, BoardsResponse, Departure } from '@ekimae/contract/live';
 import { formatClockTime, formatInstant } from '@ekimae/contract/serviceTime';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import { type DepartureCandidate, toCandidate } from './departures';
 import { formatObservedAt, getCurrentState, type LiveData } from './liveData';
 import { getDelayMin, getRunKey, isServed } from './trainRun';
@@ -25,7 +25,9 @@ export function buildBoards(live: LiveData, stationIds: readonly string[]): Boar
 }
 
 export function buildBoard(live: LiveData, stationId: string): Board {
-  const candidates = [...(live.snapshot.departuresByStationId.get(stationId) ?? [])];
+  const candidates = (live.snapshot.departuresByStationId.get(stationId) ?? []).filter((row) =>
+    live.days.some(({ date }) => date === row.serviceDate),
+  );
   for (const day of live.days) {
     for (const { departures } of day.getDepartureGroups(stationId)) {
       const selected = selectScheduledDepartures(live, day, departures);
@@ -99,23 +101,24 @@ function isLastTrain(row: DepartureCandidate, direction: DepartureCandidate[]): 
   return isServed(row) && !direction.some(isLaterTrain);
 }
 
+/** Fields that repeat from row to row are adjacent, which makes the compressed body smaller. */
 function describeDeparture(live: LiveData, row: DepartureCandidate, isLast: boolean): Departure {
   const { trip, scheduledMs, expectedMs } = row;
   return {
-    stationId: row.stationId,
-    lineId: trip.lineId,
-    direction: trip.direction,
-    tripId: trip.id,
-    serviceDate: row.serviceDate,
-    platform: row.platform,
-    time: formatClockTime(scheduledMs, live.timetable.utcOffsets),
-    trainType: trip.trainType,
-    destination: row.destination,
-    cars: trip.cars,
     delayMin: getDelayMin(scheduledMs, expectedMs),
-    scheduledAt: formatInstant(scheduledMs),
-    expectedAt: formatInstant(expectedMs),
     state: getCurrentState(live, row.state),
     isLastTrain: isLast,
+    serviceDate: row.serviceDate,
+    stationId: row.stationId,
+    platform: row.platform,
+    lineId: trip.lineId,
+    direction: trip.direction,
+    trainType: trip.trainType,
+    cars: trip.cars,
+    destination: row.destination,
+    tripId: trip.id,
+    time: formatClockTime(scheduledMs, live.timetable.utcOffsets),
+    scheduledAt: formatInstant(scheduledMs),
+    expectedAt: formatInstant(expectedMs),
   };
 }

@@ -110,9 +110,3 @@ export function createSizeError(): FeedError {
 export function parseStartDate(text: string | undefined): string | undefined {
   return dateSchema.safeParse(text?.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')).data;
 }
-
-/** `H:MM:SS` as seconds from the start of the service day. A malformed value counts as absent. */
-export function parseStartTime(text: string | undefined): number | undefined {
-  const match = text?.match(/^(\d{1,3}):(\d\d):(\d\d)$/);
-  return match ? Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3]) : undefined;
-}

@@ -1,4 +1,4 @@
-import { findMinimum } from './collections';
+import { findMinimum } from '../collections';
 import type { StopTimeUpdate } from './feedMessage';
 import type { TripInstance } from './trainRun';
 

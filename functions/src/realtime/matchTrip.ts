@@ -1,11 +1,12 @@
 import { getServiceDate, shiftDate } from '@ekimae/contract/serviceTime';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { findMinimum } from './collections';
+import { findMinimum } from '../collections';
 import { FeedError } from './FeedError';
-import { parseStartDate, parseStartTime, type TripDescriptor } from './feedMessage';
+import { parseStartDate, type TripDescriptor } from './feedMessage';
 import { type CallReference, findCallIndex } from './matchCall';
 import type { TripInstance } from './trainRun';
+import { parseFeedTime } from '../gtfs/feedTime';
 import type { ActiveRelease } from '../timetable/ActiveRelease';
 import type { Trip } from '../timetable/Release';
 import type { ServiceDay } from '../timetable/ServiceDay';
@@ -76,9 +77,9 @@ export function matchTrip(
 
 function findTripOnDay(day: ServiceDay, descriptor: TripDescriptor): Trip | undefined {
   const { tripId, routeId, directionId } = descriptor;
-  const startSeconds = parseStartTime(descriptor.startTime);
+  const startSeconds = parseFeedTime(descriptor.startTime ?? '');
   const trip = tripId ? day.getTrip(tripId) : undefined;
-  if (trip || startSeconds === undefined) return trip;
+  if (trip || startSeconds === null) return trip;
   if (tripId) {
     // A run from frequencies.txt without exact times can start off the timetabled minute.
     const runs = day.getTripsByFeedId(tripId);

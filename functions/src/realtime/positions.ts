@@ -44,13 +44,20 @@ export function locateVehicle(
   return { fromIndex, toIndex, observedAtMs };
 }
 
-/** Where the run's predictions put the train at `observedAtMs`. Null if it is not under way. */
-export function locateByPredictions(run: TrainRun, observedAtMs: number): Location | null {
+/**
+ * Where the run's predictions put the train at `observedAtMs`. Null if it is not under way, except
+ * that a train with a reporting vehicle stands at its first stop until it leaves.
+ */
+export function locateByPredictions(
+  run: TrainRun,
+  observedAtMs: number,
+  hasVehicle: boolean,
+): Location | null {
   if (!run.stops.some(isPredicted)) return null;
   const stops = estimateStops(run.stops);
   const startMs = stops.find(isServed)!.expectedDepartureMs - TERMINUS_DWELL_MS;
   const endMs = stops.findLast(isServed)!.expectedArrivalMs + TERMINUS_DWELL_MS;
-  if (observedAtMs < startMs || observedAtMs > endMs) return null;
+  if ((observedAtMs < startMs && !hasVehicle) || observedAtMs > endMs) return null;
 
   const lastIndex = stops.findLastIndex(isServed);
   const toIndex = stops.findIndex(

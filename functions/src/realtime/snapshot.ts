@@ -2,7 +2,7 @@ import { STALE_AGE_MS, type TrainPosition } from '@ekimae/contract/live';
 import type { FeedKind } from '@ekimae/contract/realtimeFeed';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import { type DepartureCandidate, listRunDepartures } from './departures';
 import type { Feed, VehiclePosition } from './feedMessage';
 import { describePosition, locateByPredictions, locateVehicle, type Location } from './positions';
@@ -49,7 +49,8 @@ export function buildSnapshot(
     const reported = vehicle
       ? locateVehicle(run, vehicle, getReportMs(vehicle, reportedAtMs))
       : null;
-    const predicted = predictedAtMs === null ? null : locateByPredictions(run, predictedAtMs);
+    const predicted =
+      predictedAtMs === null ? null : locateByPredictions(run, predictedAtMs, !!vehicle);
     const location = chooseLocation(reported, predicted);
     if (location && locatedAtMs - location.observedAtMs <= STALE_AGE_MS) {
       positions.set(key, describePosition(run, location));

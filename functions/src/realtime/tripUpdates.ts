@@ -18,9 +18,10 @@ import {
   type TrainRun,
   type TripInstance,
 } from './trainRun';
+import type { Call } from '../timetable/Release';
 
 /** A delay outside this range means that the feed uses the trip's id for another train. */
-const MIN_DELAY_SECONDS = -secondsInHour;
+const MIN_DEPARTURE_DELAY_SECONDS = -secondsInHour;
 const MAX_DELAY_SECONDS = 12 * secondsInHour;
 
 const { ADDED, CANCELED, DELETED, DUPLICATED, NEW, REPLACEMENT } = TRIP_RELATIONSHIP;
@@ -86,15 +87,18 @@ function predictStops(instance: TripInstance, update: TripUpdate): RunStop[] {
     if (relationship === STOP_RELATIONSHIP.NO_DATA) delaySeconds = undefined;
     if (delaySeconds === undefined) return { ...stop, platform };
 
-    if (delaySeconds < MIN_DELAY_SECONDS || delaySeconds > MAX_DELAY_SECONDS) {
-      const problem = `a delay of ${delaySeconds} s at stop "${call.stopId}" is not plausible`;
-      throw new FeedError('invalid_trip', problem);
-    }
+    checkDelay(delaySeconds, call, MIN_DEPARTURE_DELAY_SECONDS);
+    checkDelay(arrivalDelay ?? 0, call, -MAX_DELAY_SECONDS);
     const expectedDepartureMs = stop.scheduledDepartureMs + delaySeconds * 1000;
     const arrivalMs = stop.scheduledArrivalMs + (arrivalDelay ?? delaySeconds) * 1000;
     const expectedArrivalMs = Math.min(arrivalMs, expectedDepartureMs);
     return { ...stop, platform, expectedArrivalMs, expectedDepartureMs, state: 'live' };
   });
+}
+
+function checkDelay(delaySeconds: number, { stopId }: Call, minDelaySeconds: number): void {
+  if (delaySeconds >= minDelaySeconds && delaySeconds <= MAX_DELAY_SECONDS) return;
+  throw new FeedError('invalid_trip', `a delay of ${delaySeconds} s at "${stopId}" is implausible`);
 }
 
 function indexStopUpdates(instance: TripInstance, stopUpdates: StopTimeUpdate[]) {

@@ -2,7 +2,7 @@ import type { PositionsResponse, Trip } from '@ekimae/contract/live';
 import type { Direction } from '@ekimae/contract/primitives';
 import { formatInstant } from '@ekimae/contract/serviceTime';
 
-import { findMinimum, groupBy } from './collections';
+import { findMinimum, groupBy } from '../collections';
 import { formatObservedAt, getCurrentState, type LiveData } from './liveData';
 import { getRunDistanceMs } from './matchTrip';
 import {
