@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import routeMap from '@/assets/routeMap.json';
 import { AppRoot } from '@/modules/app/components/AppRoot';
 import { HttpPushGateway } from '@/modules/push/services/HttpPushGateway';
+import { registerBackgroundTasks } from '@/modules/push/services/registerBackgroundTasks';
 import { ApiClient } from '@/services/api/ApiClient';
 import { parseAppConfig } from '@/services/appConfig';
 import { BlePlxBeaconScanner } from '@/services/native/BlePlxBeaconScanner';
@@ -19,13 +20,12 @@ import { ExpoPhotoLibrary } from '@/services/native/ExpoPhotoLibrary';
 import { ExpoRemoteMessaging } from '@/services/native/ExpoRemoteMessaging';
 import { fileImageStore } from '@/services/native/fileImageStore';
 import { GoogleMap } from '@/services/native/GoogleMap';
-import { createServices, type Services } from '@/services/Services';
+import { createServices } from '@/services/Services';
 
 const config = parseAppConfig(Constants.expoConfig?.extra);
 const api = new ApiClient(config.riderApiUrl, systemClock);
-const remoteMessaging = new ExpoRemoteMessaging();
 
-const services: Services = createServices({
+const services = createServices({
   api,
   firebase: {
     options: { apiKey: config.firebaseApiKey, projectId: config.firebaseProjectId },
@@ -35,8 +35,8 @@ const services: Services = createServices({
   deviceClock: systemClock,
   crashReporter: consoleCrashReporter,
   notifier: new ExpoLocalNotifier(),
-  pushGateway: new HttpPushGateway(api, remoteMessaging, () => services.loadStorage()),
-  remoteMessaging,
+  pushGateway: new HttpPushGateway(api),
+  remoteMessaging: new ExpoRemoteMessaging(),
   backgroundScheduler: new ExpoBackgroundScheduler(),
   beaconScanner: new BlePlxBeaconScanner(),
   photoLibrary: new ExpoPhotoLibrary(),
@@ -46,4 +46,5 @@ const services: Services = createServices({
   routeMap,
 });
 
+registerBackgroundTasks(services);
 registerRootComponent(() => <AppRoot services={services} />);

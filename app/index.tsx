@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/modules/app/components/NotFoundScreen';
+export { HomeScreen as default } from '@/modules/home/components/HomeScreen';

@@ -23,8 +23,7 @@ export function createDevServices() {
   if (devSettings.fixedTime) deviceClock.freezeAt(Date.parse(devSettings.fixedTime));
   const fakes = createDeviceFakes(deviceClock);
   const api = new ApiClient(devSettings.riderApiUrl, deviceClock);
-  const waitForStorage = (): Promise<void> => services.loadStorage();
-  const services = createServices({
+  return createServices({
     ...fakes,
     api,
     firebase: {
@@ -32,12 +31,9 @@ export function createDevServices() {
       authEmulatorUrl: devSettings.authEmulatorUrl,
       getAuthPersistence,
     },
-    pushGateway: new FakePushGateway(
-      new HttpPushGateway(api, fakes.remoteMessaging, waitForStorage),
-    ),
+    pushGateway: new FakePushGateway(new HttpPushGateway(api)),
     offlineSwitch: new OfflineSwitch(api),
   });
-  return services;
 }
 
 export type DevServices = ReturnType<typeof createDevServices>;

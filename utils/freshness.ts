@@ -1,6 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
-const STALE_AGE_MS = 5 * millisecondsInMinute;
+import { STALE_AGE_MS } from '@ekimae/contract/live';
 
 /** `scheduled`: recent, from a railway with no realtime feed. `stale`: over 5 minutes old. */
 export type Freshness = 'live' | 'scheduled' | 'stale';

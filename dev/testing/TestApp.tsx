@@ -8,6 +8,8 @@ import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/modules/app/components/AppProviders';
 import { addFavourite } from '@/modules/favourites/store/useFavouritesStore';
+import { HttpPushGateway } from '@/modules/push/services/HttpPushGateway';
+import { registerBackgroundTasks } from '@/modules/push/services/registerBackgroundTasks';
 import { ApiClient } from '@/services/api/ApiClient';
 import { createServices } from '@/services/Services';
 
@@ -29,6 +31,8 @@ interface TestAppOptions {
   time?: string;
   /** How far the phone's clock is ahead of the server's. */
   clockSkewMs?: number;
+  /** Puts the real adapter behind the fake gateway. */
+  hasRealPushGateway?: boolean;
 }
 
 /** One phone, with the app's real routes, fake devices and a fake rider API. */
@@ -40,9 +44,15 @@ export class TestApp {
   departures = ['14:10', '14:20', '14:30'].map((time) => createDeparture(time));
   /** Replaced at each restart. The fakes in it are kept, as a phone's own state would be. */
   services;
+  private readonly hasRealPushGateway: boolean;
   private readonly fakes = createDeviceFakes(new AdjustableClock());
 
-  constructor({ time = TEST_TIME, clockSkewMs = 0 }: TestAppOptions = {}) {
+  constructor({
+    time = TEST_TIME,
+    clockSkewMs = 0,
+    hasRealPushGateway = false,
+  }: TestAppOptions = {}) {
+    this.hasRealPushGateway = hasRealPushGateway;
     this.serverClock.runFrom(Date.parse(time));
     this.fakes.deviceClock.runFrom(Date.parse(time) + clockSkewMs);
     this.services = this.createProcessServices();
@@ -99,7 +109,12 @@ export class TestApp {
       options: { projectId: 'demo-ekimae', apiKey: 'test' },
       getAuthPersistence: () => inMemoryPersistence,
     };
-    return createServices({ ...this.fakes, api, firebase, pushGateway: new FakePushGateway() });
+    const pushGateway = new FakePushGateway(
+      this.hasRealPushGateway ? new HttpPushGateway(api) : undefined,
+    );
+    const services = createServices({ ...this.fakes, api, firebase, pushGateway });
+    registerBackgroundTasks(services);
+    return services;
   }
 
   private addDefaultHandlers(): void {

@@ -1,3 +1,4 @@
+import { BusStore } from './buses/BusStore';
 import { ContentStore } from './content/ContentStore';
 import type { BackendContext } from './context';
 import { RealtimeStore } from './realtime/RealtimeStore';
@@ -10,6 +11,7 @@ export interface Backend extends BackendContext {
   realtime: RealtimeStore;
   statuses: StatusStore;
   content: ContentStore;
+  buses: BusStore;
 }
 
 export function createBackend(context: BackendContext): Backend {
@@ -19,5 +21,6 @@ export function createBackend(context: BackendContext): Backend {
     realtime: new RealtimeStore(context),
     statuses: new StatusStore(context),
     content: new ContentStore(context),
+    buses: new BusStore(context),
   };
 }

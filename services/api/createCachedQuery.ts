@@ -5,6 +5,7 @@ import type { Services } from '../Services';
 import type { CacheKey, Fetched } from '../storage/ResponseCache';
 
 export const LIVE_REFRESH_INTERVAL_MS = 30_000;
+const LIVE_STALE_TIME_MS = 25_000;
 
 interface CachedQueryOptions<Value> {
   queryKey: CacheKey;
@@ -44,7 +45,7 @@ export function createLiveQuery<Value>(
   options: Omit<CachedQueryOptions<Value>, 'staleTimeMs'>,
 ) {
   return {
-    ...createCachedQuery(services, { ...options, staleTimeMs: 10_000 }),
+    ...createCachedQuery(services, { ...options, staleTimeMs: LIVE_STALE_TIME_MS }),
     refetchInterval: LIVE_REFRESH_INTERVAL_MS,
   };
 }

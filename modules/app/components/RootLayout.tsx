@@ -6,7 +6,9 @@ import { useEffect } from 'react';
 import { ToastHost } from '@/components/ToastHost';
 import { WHITE } from '@/constants/themes';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { AlertRunner } from '@/modules/alightAlert/components/AlertRunner';
 import { RailwayProvider } from '@/modules/network/components/RailwayProvider';
+import { PushEffects } from '@/modules/push/components/PushEffects';
 
 export function RootLayout() {
   const { colours } = useAppTheme();
@@ -24,6 +26,8 @@ export function RootLayout() {
           contentStyle: { backgroundColor: colours.background },
         }}
       />
+      <PushEffects />
+      <AlertRunner />
       <ToastHost />
     </RailwayProvider>
   );

@@ -5,13 +5,17 @@ import { formatAge, formatTimeOrDate } from '@/utils/formatTime';
 
 import { useRailway } from '../hooks/useRailway';
 
-export const PROBLEM_LABELS = {
+const PROBLEM_LABELS = {
   offline: { icon: 'cloud-offline-outline', title: "You're offline" },
   server: { icon: 'alert-circle-outline', title: "Can't reach the railway" },
   feed: { icon: 'time-outline', title: 'Live data is out of date' },
 } as const;
 
 const UPDATING_LABEL = { icon: 'sync-outline', title: 'Updating…' } as const;
+
+export function getAgeLabel({ problem }: DataAge) {
+  return problem ? PROBLEM_LABELS[problem] : UPDATING_LABEL;
+}
 
 /** `Last updated 14:01 (6 min ago)`. */
 export function useLastUpdatedText(updatedAtMs: number): string {
@@ -26,6 +30,5 @@ export function useLastUpdatedText(updatedAtMs: number): string {
 export function DataAgeNotice({ age, action }: { age: DataAge; action?: NoticeProps['action'] }) {
   const message = useLastUpdatedText(age.updatedAtMs);
   if (!age.problem && age.freshness !== 'stale') return null;
-  const label = age.problem ? PROBLEM_LABELS[age.problem] : UPDATING_LABEL;
-  return <Notice {...label} message={message} action={action} />;
+  return <Notice {...getAgeLabel(age)} message={message} action={action} />;
 }

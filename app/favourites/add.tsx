@@ -1,0 +1,1 @@
+export { StationPickerScreen as default } from '@/modules/favourites/components/StationPickerScreen';

@@ -1,0 +1,1 @@
+export { FavouritesEditorScreen as default } from '@/modules/favourites/components/FavouritesEditorScreen';

@@ -1,0 +1,1 @@
+export { DepartureBoardScreen as default } from '@/modules/departures/components/DepartureBoardScreen';

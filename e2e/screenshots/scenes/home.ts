@@ -1,0 +1,119 @@
+import { setLineStatus } from '@/dev/sample/publishSample';
+
+import type { Phone } from '../../support/Phone';
+import type { Scene } from '../Scene';
+
+const favourites = ['sakuragaoka', 'shiomi', 'takamine'];
+const TEN_FAVOURITES = [
+  ...favourites,
+  'minato-central',
+  'honmachi',
+  'kitahama',
+  'aobadai',
+  'wakaba',
+  'kawabe',
+  'yunohara',
+];
+const BOARD_PATH = '/stations/sakuragaoka/board';
+const MINUTE_MS = 60_000;
+
+async function disruptLines(phone: Phone) {
+  const { target } = phone.railway;
+  await setLineStatus(target, 'main', 'delayed', 'Signal check');
+  await setLineStatus(
+    target,
+    'hill',
+    'suspended',
+    'Fallen tree near Aobadai. Buses are replacing trains.',
+  );
+  await phone.refresh();
+}
+
+const createOfflineAction = (minuteCount: number) => async (phone: Phone) => {
+  await phone.setOffline(true);
+  await phone.advanceTime(minuteCount * MINUTE_MS);
+};
+
+const waitForText = (text: string) => (phone: Phone) => phone.getByText(text).waitFor();
+
+export const scenes: Scene[] = [
+  { name: 'home-first-launch', path: '/' },
+  { name: 'home', path: '/', favourites },
+  { name: 'home-delayed', path: '/', favourites, railway: {}, act: disruptLines },
+  { name: 'home-interchange', path: '/', favourites: ['shiomi', 'wakaba'] },
+  { name: 'home-tray-closed', path: '/', favourites, act: (phone) => phone.tap('Close menu') },
+  { name: 'home-offline', path: '/', favourites, railway: {}, act: createOfflineAction(6) },
+  {
+    name: 'home-offline-next-day',
+    path: '/',
+    favourites,
+    railway: {},
+    act: createOfflineAction(18 * 60),
+  },
+  {
+    name: 'home-service-ended',
+    path: '/',
+    favourites,
+    railway: { time: '2027-01-12T01:30:00+09:00' },
+  },
+  {
+    name: 'home-loading',
+    path: '/',
+    favourites,
+    beforeLaunch: (phone) => phone.hangRequests('/v1/network'),
+  },
+  {
+    name: 'home-error',
+    path: '/',
+    favourites,
+    beforeLaunch: (phone) => phone.failRequests('/v1'),
+    act: waitForText('Try again'),
+  },
+  { name: 'home-removed-station', path: '/', favourites: ['old-harbour', 'wakaba'] },
+  { name: 'board', path: BOARD_PATH },
+  { name: 'board-disrupted', path: '/stations/aobadai/board', railway: {}, act: disruptLines },
+  { name: 'board-offline', path: BOARD_PATH, railway: {}, act: createOfflineAction(6) },
+  {
+    name: 'board-loading',
+    path: BOARD_PATH,
+    beforeLaunch: async (phone) => {
+      await phone.hangRequests('/v1/boards');
+      await phone.hangRequests('/v1/stations');
+    },
+  },
+  { name: 'board-unknown-station', path: '/stations/nowhere/board' },
+  { name: 'status', path: '/status', railway: {}, act: disruptLines },
+  { name: 'status-offline', path: '/status', railway: {}, act: createOfflineAction(6) },
+  {
+    name: 'status-error',
+    path: '/status',
+    beforeLaunch: (phone) => phone.failRequests('/v1/status'),
+    act: waitForText('Try again'),
+  },
+  { name: 'picker', path: '/favourites/add', favourites },
+  {
+    name: 'picker-search',
+    path: '/favourites/add',
+    act: (phone) => phone.page.getByLabel('Search stations').fill('ミナト'),
+  },
+  {
+    name: 'picker-no-match',
+    path: '/favourites/add',
+    act: (phone) => phone.page.getByLabel('Search stations').fill('Paddington'),
+  },
+  {
+    name: 'picker-limit',
+    path: '/favourites/add',
+    favourites: TEN_FAVOURITES,
+    act: (phone) => phone.tap('Midori Park'),
+  },
+  { name: 'favourites', path: '/favourites', favourites },
+  {
+    name: 'favourites-actions',
+    path: '/favourites',
+    favourites,
+    act: (phone) => phone.tap('Shiomi, position 2'),
+  },
+  { name: 'favourites-empty', path: '/favourites' },
+  { name: 'not-found', path: '/no/such/page' },
+];
