@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { copyFileSync, mkdirSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { context as createBuildContext } from 'esbuild';
+import { context as createBuildContext, type Plugin, stop as stopEsbuild } from 'esbuild';
 
 import { getBuildOptions } from '@/functions/buildOptions';
 import functionsPackage from '@/functions/package.json';
@@ -17,8 +17,18 @@ import { addCleanup } from './runScript';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID, SMTP_PORT } from '../backend/emulatorSettings';
 import { SharedClock } from '../backend/SharedClock';
 
-function writeProjectFile(relativePath: string, content: string): void {
-  const file = path.join(EMULATOR_DIRECTORY, relativePath);
+/** When esbuild writes the bundle itself, a failed rebuild deletes it, and requests then hang. */
+const keepLastBundlePlugin: Plugin = {
+  name: 'keep-last-bundle',
+  setup(build) {
+    build.onEnd(({ outputFiles = [] }) => {
+      for (const file of outputFiles) writeProjectFile(file.path, file.text);
+    });
+  },
+};
+
+function writeProjectFile(filePath: string, content: string): void {
+  const file = path.resolve(EMULATOR_DIRECTORY, filePath);
   mkdirSync(path.dirname(file), { recursive: true });
   writeFileSync(file, content);
 }
@@ -80,13 +90,15 @@ export async function writeEmulatorFunctions(): Promise<void> {
   );
   new SharedClock(CLOCK_OFFSET_FILE).runFrom(Date.now());
 
-  const build = await createBuildContext(
-    getBuildOptions(
+  const build = await createBuildContext({
+    ...getBuildOptions(
       path.join(DEV_PROJECT_DIRECTORY, 'backend/functionsEntry.ts'),
       path.join(EMULATOR_DIRECTORY, 'functions', main),
     ),
-  );
-  addCleanup(() => build.dispose());
+    write: false,
+    plugins: [keepLastBundlePlugin],
+  });
+  addCleanup(stopEsbuild);
   await build.rebuild();
   await build.watch();
 }

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -11,6 +11,7 @@ import { addCleanup, runScript } from './runScript';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../backend/emulatorSettings';
 
 const POLL_INTERVAL_MS = 200;
+const STOP_TIMEOUT_MS = 8_000;
 const READY_PATTERN = /^emulators ready$/m;
 const FUNCTIONS_FAILURE_PATTERN = /Failed to load function definition.*/;
 
@@ -28,6 +29,14 @@ const OFFLINE_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
   XDG_CONFIG_HOME: path.join(EMULATOR_DIRECTORY, 'config'),
 };
+
+/** Kills the CLI's process group, and its Java child, which has a process group of its own. */
+function killEmulators({ pid }: ChildProcess): void {
+  if (pid === undefined) return;
+  const { stdout } = spawnSync('pgrep', ['-P', String(pid), 'java'], { encoding: 'utf8' });
+  if (stdout) process.kill(Number.parseInt(stdout), 'SIGKILL');
+  process.kill(-pid, 'SIGKILL');
+}
 
 /** Starts the emulators for the rest of the script. `failure` rejects if they stop before then. */
 export async function startEmulators({ hasFunctions = false, host = LOOPBACK_HOST } = {}) {
@@ -55,7 +64,8 @@ export async function startEmulators({ hasFunctions = false, host = LOOPBACK_HOS
   const exit = once(child, 'exit');
   addCleanup(() => {
     child.stdin?.destroy();
-    return exit;
+    const timer = setTimeout(() => killEmulators(child), STOP_TIMEOUT_MS);
+    return exit.finally(() => clearTimeout(timer));
   });
   const failure = exit.then((): never => {
     throw new Error(`The emulators stopped. See ${EMULATOR_LOG_FILE}.`);
