@@ -19,20 +19,23 @@ export async function setBeaconsInRange(phone: Phone, beaconIds: BeaconId[]): Pr
   await phone.page.evaluate((ids) => ekimaeDev.beaconScanner.setBeaconsInRange(ids), beaconIds);
 }
 
-/** The limited express towards Takamine that has most of its journey ahead. */
+/** The next limited express from Sakuragaoka towards Takamine. */
 export async function findDownTrain(phone: Phone): Promise<BeaconTrain> {
   const { data } = await phone.railway.target.rider.get<BeaconTrainsResponse>(
     '/v1/lines/main/beacon-trains',
   );
+  const nowMs = phone.railway.server.clock.getNowMs();
+  const getCallMs = ({ trip }: BeaconTrain) =>
+    Date.parse(trip.stops.find((stop) => stop.stationId === 'sakuragaoka')!.expectedArrivalAt);
   const [train] = data.trains
-    .filter(({ trip }) => trip.direction === 'down' && trip.position)
-    .sort((left, right) => left.trip.position!.fromStopIndex - right.trip.position!.fromStopIndex);
+    .filter((candidate) => candidate.trip.direction === 'down' && getCallMs(candidate) > nowMs)
+    .sort((left, right) => getCallMs(left) - getCallMs(right));
   if (!train) throw new Error('No down train with a beacon is running on the line "main".');
   return train;
 }
 
 /** Puts the train's beacons in range for 21 s of the phone's frozen clock. */
-export async function hearTrain(phone: Phone, train: BeaconTrain): Promise<void> {
+async function hearTrain(phone: Phone, train: BeaconTrain): Promise<void> {
   await setBeaconsInRange(phone, train.beaconIds);
   await phone.page.waitForTimeout(BROADCAST_WAIT_MS);
   for (let stepIndex = 0; stepIndex < BOARDING_STEP_COUNT; stepIndex++) {

@@ -160,7 +160,7 @@ test("the server's message warns the rider while no screen is running", async ()
   await startAlert();
   await boardTrain();
   const alertId = useAlertStore.getState().alert?.id;
-  app.kill();
+  await app.kill();
   await app.jumpTime(620_000);
 
   await handleAlertMessage(app.services, { alertId, progress: getJourneyProgress(getTrip(), 2) });

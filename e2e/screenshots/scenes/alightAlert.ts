@@ -8,6 +8,8 @@ import type { Phone } from '../../support/Phone';
 import type { Scene } from '../Scene';
 
 const path = '/alert?lineId=main&stationId=yunohara';
+/** A down limited express is between Shiomi and Sakuragaoka. */
+const railway = { time: '2027-01-11T14:17:00+09:00' };
 const TRAINS_PATH = '/v1/lines/main/beacon-trains';
 const START_LABEL = /^Start alert/;
 
@@ -54,14 +56,14 @@ export const scenes: Scene[] = [
   {
     name: 'alert-wrong-train',
     path: '/alert?lineId=main&stationId=minato-central',
-    railway: {},
+    railway,
     act: (phone) => boardDownTrain(phone).then(() => dismissNotification(phone)),
   },
-  { name: 'alert-on-board', path, railway: {}, act: boardDownTrain },
+  { name: 'alert-on-board', path, railway, act: boardDownTrain },
   {
     name: 'alert-on-board-exact-alarm',
     path,
-    railway: {},
+    railway,
     async act(phone) {
       await phone.page.evaluate(() => void (ekimaeDev.notifier.needsExactAlarmSetting = true));
       await boardDownTrain(phone);
@@ -70,7 +72,7 @@ export const scenes: Scene[] = [
   {
     name: 'alert-on-board-offline',
     path,
-    railway: {},
+    railway,
     async act(phone) {
       await boardDownTrain(phone);
       await phone.setOffline(true);
@@ -81,13 +83,13 @@ export const scenes: Scene[] = [
     name: 'alert-home',
     path,
     favourites: ['sakuragaoka'],
-    railway: {},
+    railway,
     act: (phone) => boardDownTrain(phone).then(() => phone.tap('Back')),
   },
   {
     name: 'alert-approaching',
     path,
-    railway: {},
+    railway,
     async act(phone) {
       await runTrainTo(phone, await boardDownTrain(phone), 'kawabe', 'expectedDepartureAt');
       await dismissNotification(phone);
@@ -96,7 +98,7 @@ export const scenes: Scene[] = [
   {
     name: 'alert-done',
     path,
-    railway: {},
+    railway,
     async act(phone) {
       await runTrainTo(phone, await boardDownTrain(phone), 'yunohara', 'expectedArrivalAt');
       await dismissNotification(phone);

@@ -1,9 +1,10 @@
 import { Notice } from '@/components/Notice';
-import { useDataAge } from '@/hooks/useDataAge';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useTimeSelector } from '@/hooks/useNow';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
-import { PROBLEM_LABELS } from '@/modules/network/components/DataAgeNotice';
+import { getAgeLabel } from '@/modules/network/components/DataAgeNotice';
+import { getFreshness } from '@/utils/freshness';
 
 import { createBeaconTrainsQuery } from '../services/createBeaconTrainsQuery';
 
@@ -12,24 +13,18 @@ export function TrainsNotice({ lineId }: { lineId: string }) {
   const query = useScreenQuery(createBeaconTrainsQuery(useServices(), lineId));
   const isOnline = useIsOnline();
   const { data, isError } = query;
-  const age = useDataAge({
-    data: data && { fetchedAtMs: data.fetchedAtMs, value: { observedAt: null } },
-    isError,
-  });
+  const times = { fetchedAtMs: data?.fetchedAtMs ?? 0, observedAt: null };
+  const freshness = useTimeSelector((nowMs) => getFreshness(times, nowMs));
 
   if (!isOnline || isError) {
+    const problem = isOnline ? 'server' : 'offline';
+    const label = getAgeLabel({ problem, freshness, updatedAtMs: times.fetchedAtMs });
     const message =
-      age?.freshness === 'scheduled'
-        ? 'We can still recognise the trains that are running now.'
-        : 'We may need a moment of signal to recognise your train.';
-    const action = isOnline ? { label: 'Try again', onPress: query.refetch } : undefined;
-    return (
-      <Notice
-        {...PROBLEM_LABELS[isOnline ? 'server' : 'offline']}
-        message={message}
-        action={action}
-      />
-    );
+      freshness === 'stale'
+        ? 'We may need a moment of signal to recognise your train.'
+        : 'We can still recognise the trains that are running now.';
+    const action = isOnline ? { label: 'Try again', onPress: () => query.refetch() } : undefined;
+    return <Notice {...label} message={message} action={action} />;
   }
   if (data?.value.trains.length !== 0) return null;
   return (

@@ -1,0 +1,1 @@
+export { CollectStampScreen as default } from '@/modules/beacons/components/CollectStampScreen';
