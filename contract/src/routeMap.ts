@@ -39,7 +39,7 @@ export type Capsule = z.infer<typeof capsuleSchema>;
 const targetSchema = z.object({
   stationId: z.string(),
   centre: pointSchema,
-  /** The areas of the station's marker and label. */
+  /** The area of the station's marker, and then those of its parts and label. */
   areas: z.array(capsuleSchema),
 });
 export type RouteMapTarget = z.infer<typeof targetSchema>;

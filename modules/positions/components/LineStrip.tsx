@@ -16,6 +16,7 @@ import { AlertEntry } from '@/modules/alightAlert/components/AlertEntry';
 
 import { StripSection } from './StripSection';
 import { placeMarkers } from '../services/markerPlacement';
+import { createStrip } from '../services/strip';
 import { layOutStrip } from '../services/stripLayout';
 
 /** The share of the window above the rider's station, where trains approach from that side. */
@@ -34,8 +35,13 @@ export function LineStrip({ line, positions, riderStationId, isStale, onRefresh 
   const { height } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const hasOpenedRef = useRef(false);
-  const { rows, laneCount } = useMemo(() => layOutStrip(line), [line]);
-  const markerRows = useMemo(() => placeMarkers(line, positions), [line, positions]);
+  const strip = useMemo(() => createStrip(line), [line]);
+  const { rows, laneCount } = useMemo(() => layOutStrip(strip), [strip]);
+  const markerRows = useMemo(
+    () => placeMarkers(strip, line.segments, positions),
+    [strip, line, positions],
+  );
+  const riderRow = rows.findIndex((row) => row.stationId === riderStationId);
 
   function scrollToRiderStation({ nativeEvent }: LayoutChangeEvent): void {
     if (hasOpenedRef.current) return;
@@ -52,14 +58,14 @@ export function LineStrip({ line, positions, riderStationId, isStale, onRefresh 
     >
       {rows.map((row, index) => (
         <StripSection
-          key={row.stationId}
+          key={index}
           line={line}
           row={row}
           laneCount={laneCount}
           markers={markerRows[index]}
           riderStationId={riderStationId}
           isStale={isStale}
-          onLayout={row.stationId === riderStationId ? scrollToRiderStation : undefined}
+          onLayout={index === riderRow ? scrollToRiderStation : undefined}
         />
       ))}
       <View style={styles.alertEntry}>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
+import { Divider } from '@/components/Divider';
 import { HeaderButton } from '@/components/IconButton';
 import { PillSelector } from '@/components/PillSelector';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -94,6 +95,7 @@ function LinePositions({ line, stationId }: { line: Line; stationId: string | un
         )}
         <DisruptionNotice status={disruption} />
       </View>
+      <Divider />
       {response ? (
         <LineStrip
           key={`${line.id} ${stationId}`}

@@ -37,7 +37,7 @@ export function TrainMarkerCard({
     type && !isStale && getContrastRatio(type.colour, colours.card) >= MIN_TEXT_CONTRAST;
   const captions = [
     trainType !== null && destination,
-    headingStationId !== null && `Nearing ${getStationName(railway, headingStationId)}`,
+    headingStationId !== null && `Next: ${getStationName(railway, headingStationId)}`,
   ];
   const sentence = [
     `${trainType ?? 'Train'} to ${destination}`,

@@ -2,42 +2,30 @@ import type { TrainPosition } from '@ekimae/contract/live';
 import type { Line } from '@ekimae/contract/network';
 
 import { buildLine } from '@/dev/testing/buildNetwork';
+import { createPosition } from '@/dev/testing/trainFixture';
 
 import { placeMarkers } from './markerPlacement';
+import { createStrip } from './strip';
 
 const LINE = buildLine('Main', 'A B C D E');
 
 function buildPosition(overrides: Partial<TrainPosition>): TrainPosition {
-  return {
-    trainId: 'train',
-    serviceDate: '2027-01-12',
-    vehicleId: null,
-    lineId: 'Main',
-    direction: 'down',
-    fromStationId: 'A',
-    toStationId: null,
-    fromStopIndex: 0,
-    progress: 0,
-    trainType: null,
-    destination: 'E',
-    delayMin: 0,
-    observedAt: '2027-01-12T05:07:00Z',
-    ...overrides,
-  };
+  return createPosition({ fromStationId: 'A', toStationId: null, ...overrides });
 }
 
 function describePlacements(line: Line, overrides: Partial<TrainPosition>): string[] {
-  return placeMarkers(line, [buildPosition(overrides)]).flatMap((row, index) => [
-    ...row.atStation.map(() => `at ${line.stationIds[index]}`),
+  const strip = createStrip(line);
+  return placeMarkers(strip, line.segments, [buildPosition(overrides)]).flatMap((row, index) => [
+    ...row.atStation.map(() => `at row ${index}`),
     ...row.belowStation.map(({ headingStationId }) =>
-      [`below ${line.stationIds[index]}`, headingStationId].filter(Boolean).join(' heading to '),
+      [`below ${strip.stationIds[index]}`, headingStationId].filter(Boolean).join(' heading to '),
     ),
   ]);
 }
 
 describe('placeMarkers', () => {
   it('puts a standing train at its station', () => {
-    expect(describePlacements(LINE, { fromStationId: 'C' })).toEqual(['at C']);
+    expect(describePlacements(LINE, { fromStationId: 'C' })).toEqual(['at row 2']);
   });
 
   it('puts an up train in the gap above the station that it left', () => {
@@ -67,8 +55,22 @@ describe('placeMarkers', () => {
 
     const placements = describePlacements(line, { fromStationId: 'C', toStationId: 'A' });
 
-    expect(placements).toEqual(['below C heading to A']);
+    expect(placements).toEqual(['below C']);
   });
+
+  it.each([
+    ['down', 0, 'at row 0'],
+    ['down', 3, 'at row 3'],
+    ['up', 1, 'at row 3'],
+    ['up', 4, 'at row 0'],
+  ] as const)(
+    "puts a %s train at stop %p of a loop's junction %s",
+    (direction, fromStopIndex, expected) => {
+      const line = buildLine('Loop', 'A B C A X');
+
+      expect(describePlacements(line, { direction, fromStopIndex })).toEqual([expected]);
+    },
+  );
 
   it('follows a loop in the direction of travel, not the shorter way', () => {
     const line = buildLine('Loop', 'A B C D A');
@@ -82,7 +84,7 @@ describe('placeMarkers', () => {
       buildPosition({ trainId: 'following', toStationId: 'B', progress: 0.1 }),
     ];
 
-    const [row] = placeMarkers(LINE, positions);
+    const [row] = placeMarkers(createStrip(LINE), LINE.segments, positions);
 
     expect(row?.belowStation.map(({ position }) => position.trainId)).toEqual([
       'following',

@@ -1,7 +1,7 @@
 import type { TrainPosition } from '@ekimae/contract/live';
 import type { Line } from '@ekimae/contract/network';
 
-type LineShape = Pick<Line, 'stationIds' | 'segments'>;
+import type { Strip, StripLink } from './strip';
 
 export interface TrainMarker {
   position: TrainPosition;
@@ -29,43 +29,55 @@ function findPath(links: Line['segments'], fromId: string, toId: string): string
 }
 
 /** The two adjacent stations that a running train is between. An express passes several such. */
-function findCurrentSegment(line: LineShape, position: TrainPosition, toId: string) {
-  const reversed = line.segments.map(([from, to]): [string, string] => [to, from]);
+function findCurrentSegment(segments: Line['segments'], position: TrainPosition, toId: string) {
+  const reversed = segments.map(([from, to]): [string, string] => [to, from]);
   const { fromStationId, direction, progress } = position;
-  const path = findPath(direction === 'down' ? line.segments : reversed, fromStationId, toId) ??
-    findPath([...line.segments, ...reversed], fromStationId, toId) ?? [fromStationId, toId];
+  const path = findPath(direction === 'down' ? segments : reversed, fromStationId, toId) ??
+    findPath([...segments, ...reversed], fromStationId, toId) ?? [fromStationId, toId];
   const index = Math.max(0, Math.min(path.length - 2, Math.floor(progress * (path.length - 1))));
   return { startId: path[index] ?? fromStationId, endId: path[index + 1] ?? toId };
 }
 
-function isJoinedToNextRow({ stationIds, segments }: LineShape, row: number): boolean {
-  const pair = [stationIds[row], stationIds[row + 1]];
-  return segments.some(([from, to]) => pair.includes(from) && pair.includes(to));
+/** Of a station's two rows, the first that the train can have reached after its stops so far. */
+function findStationRow({ stationIds }: Strip, position: TrainPosition): number {
+  const { fromStationId, fromStopIndex, direction } = position;
+  const [upper, lower] = [stationIds.indexOf(fromStationId), stationIds.lastIndexOf(fromStationId)];
+  if (direction === 'down') return fromStopIndex <= upper ? upper : lower;
+  return fromStopIndex <= stationIds.length - 1 - lower ? lower : upper;
 }
 
-/** The row above the gap that stands for a segment. A long one uses a gap with no track of its own. */
-function findGapRow(line: LineShape, upper: number, lower: number): number {
-  if (lower === upper + 1) return upper;
-  return [lower - 1, upper].find((row) => !isJoinedToNextRow(line, row)) ?? lower;
+function findLink({ stationIds, links }: Strip, ids: string[]): StripLink | undefined {
+  return links.find((link) =>
+    [link.upper, link.lower].every((row) => ids.includes(stationIds[row] ?? '')),
+  );
 }
 
-/** Assigns each train to a row of the strip. A train at a station not on the line is left out. */
-export function placeMarkers(line: LineShape, positions: readonly TrainPosition[]): RowMarkers[] {
-  const rows = line.stationIds.map((): RowMarkers => ({ atStation: [], belowStation: [] }));
+/** The row above the gap that stands for `link`. A long link uses a gap with no track of its own. */
+function findGapRow({ links }: Strip, { upper, lower }: StripLink): number {
+  const isFree = (row: number) =>
+    !links.some((link) => link.upper === row && link.lower === row + 1);
+  return isFree(lower - 1) ? lower - 1 : upper;
+}
+
+/** Assigns each train to a row of `strip`. A train off the line's track is left out. */
+export function placeMarkers(
+  strip: Strip,
+  segments: Line['segments'],
+  positions: readonly TrainPosition[],
+): RowMarkers[] {
+  const rows = strip.stationIds.map((): RowMarkers => ({ atStation: [], belowStation: [] }));
   const getDescent = ({ direction, progress }: TrainPosition) =>
     direction === 'down' ? progress : 1 - progress;
   for (const position of [...positions].sort((a, b) => getDescent(a) - getDescent(b))) {
     if (position.toStationId === null) {
-      const row = line.stationIds.indexOf(position.fromStationId);
-      rows[row]?.atStation.push({ position, headingStationId: null });
+      rows[findStationRow(strip, position)]?.atStation.push({ position, headingStationId: null });
       continue;
     }
-    const { startId, endId } = findCurrentSegment(line, position, position.toStationId);
-    const [start, end] = [line.stationIds.indexOf(startId), line.stationIds.indexOf(endId)];
-    if (start < 0 || end < 0) continue;
-    const headingStationId = Math.abs(start - end) > 1 ? endId : null;
-    const row = findGapRow(line, Math.min(start, end), Math.max(start, end));
-    rows[row]?.belowStation.push({ position, headingStationId });
+    const { startId, endId } = findCurrentSegment(segments, position, position.toStationId);
+    const link = findLink(strip, [startId, endId]);
+    if (!link) continue;
+    const headingStationId = link.lower - link.upper > 1 ? endId : null;
+    rows[findGapRow(strip, link)]?.belowStation.push({ position, headingStationId });
   }
   return rows;
 }

@@ -1,7 +1,7 @@
-import type { Line } from '@ekimae/contract/network';
+import type { Strip } from './strip';
 
 /** A segment of the line that runs down the strip in `lane` to the row with index `lower`. */
-interface Link {
+interface OpenLink {
   lower: number;
   lane: number;
 }
@@ -24,20 +24,6 @@ export interface StripLayout {
   laneCount: number;
 }
 
-type LineShape = Pick<Line, 'stationIds' | 'segments'>;
-
-/** For each row, the rows below it that it is joined to. */
-function listLowerNeighbours({ stationIds, segments }: LineShape): number[][] {
-  const indexes = new Map(stationIds.map((stationId, index) => [stationId, index]));
-  const neighbours = stationIds.map(() => new Set<number>());
-  for (const [fromId, toId] of segments) {
-    const [from, to] = [indexes.get(fromId), indexes.get(toId)];
-    if (from === undefined || to === undefined || from === to) continue;
-    neighbours[Math.min(from, to)]?.add(Math.max(from, to));
-  }
-  return neighbours.map((rows) => [...rows]);
-}
-
 /** For each row, the number of stations on the longest way down from it. */
 function listDepths(lowerNeighbours: number[][]): number[] {
   const depths = lowerNeighbours.map(() => 0);
@@ -54,14 +40,16 @@ function findFreeLane(occupiedLanes: number[], firstLane: number): number {
 }
 
 /**
- * Draws the line like a commit graph. At a junction the longest route stays in its lane; a branch,
- * or the track that closes a loop, takes the next free one.
+ * Draws the line like a commit graph. At a junction the longest route stays in its lane, and a
+ * branch takes the next free one.
  */
-export function layOutStrip(line: LineShape): StripLayout {
-  const lowerNeighbours = listLowerNeighbours(line);
+export function layOutStrip({ stationIds, links }: Strip): StripLayout {
+  const lowerNeighbours = stationIds.map((_, row) =>
+    links.filter(({ upper }) => upper === row).map(({ lower }) => lower),
+  );
   const depths = listDepths(lowerNeighbours);
-  let openLinks: Link[] = [];
-  const rows = line.stationIds.map((stationId, row): StripRow => {
+  let openLinks: OpenLink[] = [];
+  const rows = stationIds.map((stationId, row): StripRow => {
     const incomingLanes = openLinks
       .filter((link) => link.lower === row)
       .map((link) => link.lane)

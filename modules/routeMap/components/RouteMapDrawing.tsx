@@ -1,13 +1,13 @@
 import type { RouteMap } from '@ekimae/contract/routeMap';
 import { memo } from 'react';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import type { Region } from '../services/mapGeometry';
 
-const HIGHLIGHT_RADIUS = 26;
+const HIGHLIGHT_WIDTH = 8;
 
 interface RouteMapDrawingProps {
   routeMap: RouteMap;
@@ -26,6 +26,7 @@ export function RouteMapDrawing({
 }: RouteMapDrawingProps) {
   const { colours } = useAppTheme();
   const highlight = routeMap.targets.find(({ stationId }) => stationId === highlightedStationId);
+  const marker = highlight?.areas[0];
   return (
     <Svg
       width={region.width * scale}
@@ -33,13 +34,13 @@ export function RouteMapDrawing({
       viewBox={`${region.x} ${region.y} ${region.width} ${region.height}`}
       preserveAspectRatio="none"
     >
-      {highlight && (
-        <Circle
-          cx={highlight.centre.x}
-          cy={highlight.centre.y}
-          r={HIGHLIGHT_RADIUS}
-          fill={colours.accent}
-          opacity={0.35}
+      {marker && (
+        <Path
+          d={`M${marker.start.x} ${marker.start.y}L${marker.end.x} ${marker.end.y}h0.01`}
+          stroke={colours.accent}
+          strokeWidth={2 * (marker.radius + HIGHLIGHT_WIDTH)}
+          strokeLinecap="round"
+          opacity={0.45}
         />
       )}
       <MapElements routeMap={routeMap} textColour={colours.text} />

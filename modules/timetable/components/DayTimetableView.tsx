@@ -63,15 +63,9 @@ export function DayTimetableView({
     );
   }
   if (!trains) {
-    // A stored calendar can name a schedule that a newer release has replaced.
-    const refetch = () => Promise.all([railwayQuery.refetch(), query.refetch()]);
-    const { error, isError, isPaused } = query;
     return (
       <ScrollContent>
-        <QueryFallback
-          query={{ error, isError, isPaused, refetch }}
-          skeleton={<ListSkeleton rowCount={9} />}
-        />
+        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={9} />} />
       </ScrollContent>
     );
   }

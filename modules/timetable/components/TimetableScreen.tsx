@@ -45,12 +45,17 @@ function NoDepartures({ station }: { station: Station }) {
   );
 }
 
-/** Today is always marked. Another choice names its date once it is selected. */
-function formatDayLabel({ name, day }: DayChoice, today: string, isSelected: boolean): string {
+/** Three or more choices need two lines each, which leaves room to name every date. */
+function formatDayLabel(
+  { name, day }: DayChoice,
+  today: string,
+  isSelected: boolean,
+  choiceCount: number,
+) {
+  if (choiceCount > 2)
+    return `${name}\n${day.date === today ? 'today' : formatDate(day.date, 'd MMM')}`;
   if (day.date === today) return `${name} · today`;
-  if (!isSelected) return name;
-  const isDayOfWeek = name === 'Saturday' || name === 'Sunday';
-  return `${name} · ${formatDate(day.date, isDayOfWeek ? 'd MMM' : 'EEE d MMM')}`;
+  return isSelected ? `${name} · ${formatDate(day.date)}` : name;
 }
 
 function StationTimetable({
@@ -107,7 +112,7 @@ function StationTimetable({
           label="Day"
           options={dayChoices.map((choice) => ({
             value: choice.name,
-            label: formatDayLabel(choice, today, choice === dayChoice),
+            label: formatDayLabel(choice, today, choice === dayChoice, dayChoices.length),
           }))}
           selectedValue={dayChoice?.name}
           onSelect={setChosenDayName}

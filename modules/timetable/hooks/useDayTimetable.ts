@@ -1,9 +1,11 @@
 import type { CalendarDay } from '@ekimae/contract/timetable';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { createTimetableQuery } from '@/modules/departures/services/timetableQuery';
+import { useRailwayQuery } from '@/modules/network/hooks/useRailway';
+import { getErrorCode } from '@/services/api/ApiError';
 
 import type { DayTimetable } from '../services/timetableRows';
 
@@ -14,6 +16,15 @@ export function useDayTimetable(stationId: string, day: CalendarDay | undefined)
     ...createTimetableQuery(useServices(), stationId, scheduleId),
     enabled: scheduleId !== '',
   });
+  const { refetch: refetchRailway } = useRailwayQuery();
+  const isReplaced = getErrorCode(query.error) === 'unknown_schedule';
+  const refreshCalendar = useEffectEvent(refetchRailway);
+
+  // A stored calendar can name a schedule that a newer release has replaced.
+  useEffect(() => {
+    if (isReplaced) void refreshCalendar();
+  }, [isReplaced]);
+
   const entries = query.data;
   const timetable = useMemo(
     (): DayTimetable | undefined => day && entries && { day, entries },

@@ -22,8 +22,10 @@ export function TrainStopsCard({ trip, stationId, isStale }: TrainStopsCardProps
   const { clock } = useServices();
   const stops = listTimelineStops(trip, clock.getNowMs());
   const riderStop = findRiderStop(stops, stationId);
-  // Set once, so that rows do not move under the rider as the train advances.
-  const [firstIndex, setFirstIndex] = useState(() => getFirstRelevantIndex(stops, riderStop));
+  const relevantIndex = getFirstRelevantIndex(stops, riderStop);
+  // Rows that are shown stay, so that the list does not move under the rider as the train advances.
+  const [maxFirstIndex, setMaxFirstIndex] = useState(relevantIndex);
+  const firstIndex = Math.min(maxFirstIndex, relevantIndex);
 
   return (
     <Card style={styles.card}>
@@ -32,7 +34,7 @@ export function TrainStopsCard({ trip, stationId, isStale }: TrainStopsCardProps
           variant="text"
           icon="chevron-up"
           label={`Show ${formatCount(firstIndex, 'earlier stop')}`}
-          onPress={() => setFirstIndex(0)}
+          onPress={() => setMaxFirstIndex(0)}
         />
       )}
       <StopTimeline

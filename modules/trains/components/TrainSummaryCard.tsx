@@ -40,6 +40,8 @@ export function TrainSummaryCard({ trip, stationId, isStale, isSuspended }: Trai
     railway.linesById.get(trip.lineId)?.name,
     trip.cars !== null && formatCount(trip.cars, 'car'),
   ];
+  const skippedStation =
+    riderStop || isCancelled ? undefined : railway.stationsById.get(stationId ?? '');
   const progressColour = isCancelled ? board.danger : board.text;
 
   return (
@@ -55,6 +57,9 @@ export function TrainSummaryCard({ trip, stationId, isStale, isSuspended }: Trai
           <AppText variant="display" colour={board.text} style={isCancelled && styles.struck}>
             {trip.destination}
           </AppText>
+          {skippedStation && (
+            <AppText colour={board.textMuted}>{`Doesn't stop at ${skippedStation.name}`}</AppText>
+          )}
           {riderStop && (
             <AppText colour={riderStop.isCancelled ? board.danger : board.textMuted}>
               {describeRiderStop(railway, riderStop, riderStop === stops.at(-1))}
