@@ -1,5 +1,6 @@
 import type { ContentSection } from './ContentSection';
 import { trainBeaconSection } from '../alerts/contentSections';
+import { certificateSection } from '../certificates/contentSection';
 import { couponSection, eventSection, stampPointSection } from '../events/contentSections';
 import { shopSection, stationSection } from '../stations/contentSections';
 
@@ -7,6 +8,7 @@ import { shopSection, stationSection } from '../stations/contentSections';
 export const CONTENT_SECTIONS: readonly ContentSection[] = [
   stationSection,
   shopSection,
+  certificateSection,
   trainBeaconSection,
   stampPointSection,
   couponSection,
