@@ -99,6 +99,11 @@ export class FeedRow {
 
   private getField(column: string): string {
     const index = this.columnIndexes.get(column);
-    return index === undefined ? '' : (this.fields[index]?.trim() ?? '');
+    return index === undefined ? '' : trimField(this.fields[index] ?? '');
   }
+}
+
+/** The CSV parser keeps the quotation marks of a value that follows a space, as in `1, "Mita"`. */
+export function trimField(field: string): string {
+  return field.startsWith(' "') ? field.trim().replace(/^"(.*)"$/, '$1') : field.trim();
 }

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { parse, type ParseResult } from 'papaparse';
 
 import { createFeedError, createFeedLimitError, quoteValue } from './feedError';
-import { FeedRow } from './FeedRow';
+import { FeedRow, trimField } from './FeedRow';
 
 export const MAX_ROW_COUNT = 3_000_000;
 /** A row this long has an unclosed quote. The parser would rescan it for every further chunk. */
@@ -78,8 +78,7 @@ function indexColumns(fileName: string, fields: string[], requiredColumns: reado
 
   const columnIndexes = new Map<string, number>();
   fields.forEach((field, index) => {
-    const column = field
-      .trim()
+    const column = trimField(field)
       .toLowerCase()
       .replace(/[\s-]+/g, '_');
     if (columnIndexes.has(column)) throw createHeaderError(`column ${column} appears twice`);

@@ -6,7 +6,8 @@ import { getServiceDateInZone } from '../gtfs/timeZone';
 import { HttpError } from '../http/HttpError';
 
 const CATALOG_VERSION = 1;
-const MAX_INACTIVE_RELEASE_COUNT = 4;
+/** Kept in addition to the releases on the timeline and those that have just left it. */
+const MAX_OLDER_RELEASE_COUNT = 3;
 const MAX_SCHEDULED_RELEASE_COUNT = 3;
 const EXPIRY_WARNING_DAY_COUNT = 14;
 
@@ -38,7 +39,7 @@ export function addRelease(catalog: Catalog, release: StoredRelease, nowMs: numb
   const retainedIds = [...activated.timeline, ...catalog.timeline].map((entry) => entry.releaseId);
   const removed = releases
     .filter(({ summary }) => !retainedIds.includes(summary.id))
-    .slice(MAX_INACTIVE_RELEASE_COUNT - 1);
+    .slice(MAX_OLDER_RELEASE_COUNT);
   return { ...activated, releases: releases.filter((stored) => !removed.includes(stored)) };
 }
 
@@ -83,23 +84,23 @@ export function describeCatalog(catalog: Catalog, nowMs: number): ReleaseList {
   const upcoming = releases
     .filter(({ state }) => state !== 'inactive')
     .sort((left, right) => left.startDate.localeCompare(right.startDate));
-  const warnings = upcoming.flatMap((release, index) =>
-    listCoverageWarnings(release, upcoming[index + 1], nowMs),
-  );
-  return { releases, warnings };
+  return { releases, warnings: listCoverageWarnings(upcoming, nowMs) };
 }
 
-function listCoverageWarnings(
-  { id, endDate, timeZone }: ReleaseSummary,
-  successor: ReleaseSummary | undefined,
-  nowMs: number,
-): string[] {
-  if (successor) {
-    const [from, to] = [shiftDate(endDate, 1), shiftDate(successor.startDate, -1)];
-    return from <= to ? [`No timetable covers ${from} to ${to}, after release ${id}.`] : [];
+/** `upcoming` is the active release and the scheduled ones, ascending by start date. */
+function listCoverageWarnings(upcoming: ReleaseSummary[], nowMs: number): string[] {
+  const last = upcoming.at(-1);
+  if (!last) return [];
+  const today = getServiceDateInZone(nowMs, last.timeZone);
+  const warnings = upcoming.flatMap(({ startDate }, index) => {
+    const previous = upcoming[index - 1];
+    const firstUncoveredDate = previous ? shiftDate(previous.endDate, 1) : today;
+    if (firstUncoveredDate >= startDate) return [];
+    return `No timetable covers ${firstUncoveredDate} to ${shiftDate(startDate, -1)}.`;
+  });
+  if (countDaysBetween(today, last.endDate) <= EXPIRY_WARNING_DAY_COUNT) {
+    const verb = last.endDate < today ? 'ran' : 'runs';
+    warnings.push(`The timetable ${verb} out on ${last.endDate}. Import a feed with later dates.`);
   }
-  const remainingDayCount = countDaysBetween(getServiceDateInZone(nowMs, timeZone), endDate);
-  if (remainingDayCount > EXPIRY_WARNING_DAY_COUNT) return [];
-  const verb = remainingDayCount < 0 ? 'ran' : 'runs';
-  return [`The timetable ${verb} out on ${endDate}. Import a feed that covers later dates.`];
+  return warnings;
 }

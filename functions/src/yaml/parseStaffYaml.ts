@@ -64,9 +64,8 @@ export function parseStaffYaml<Schema extends z.ZodType>(
   if (undecodedOffset >= 0) {
     throw createError([{ offset: undecodedOffset, message: 'Not UTF-8. Save the file as UTF-8.' }]);
   }
-  if (document.errors.length > 0) {
-    throw createError(document.errors.map(({ pos, message }) => ({ offset: pos[0], message })));
-  }
+  const syntaxProblems = listSyntaxProblems(document);
+  if (syntaxProblems.length > 0) throw createError(syntaxProblems);
   const result = schema.safeParse(toPlainValue(fileName, document), { reportInput: true });
   if (!result.success)
     throw createError(result.error.issues.flatMap(toProblems).map(locateProblem));
@@ -76,6 +75,20 @@ export function parseStaffYaml<Schema extends z.ZodType>(
       if (problems.length > 0) throw createError(problems.map(locateProblem));
     },
   };
+}
+
+function listSyntaxProblems(document: Document): { offset: number; message: string }[] {
+  const problems = document.errors.map(({ pos, message }) => ({ offset: pos[0], message }));
+  const anchors = new Set<string | undefined>();
+  visit(document, {
+    Value: (_key, { anchor }) => void anchors.add(anchor),
+    Alias(_key, { source, range }) {
+      if (anchors.has(source)) return;
+      const message = `*${source} refers to no anchor. Quote a value that starts with *.`;
+      problems.push({ offset: range?.[0] ?? 0, message });
+    },
+  });
+  return problems;
 }
 
 function toPlainValue(fileName: string, document: Document): unknown {
@@ -92,7 +105,7 @@ function toPlainValue(fileName: string, document: Document): unknown {
   try {
     return document.toJS({ maxAliasCount: MAX_ALIAS_COUNT }) || {};
   } catch (error) {
-    // Unresolved aliases and excessive alias expansion are reported only here.
+    // Excessive alias expansion is reported only here.
     throw new HttpError(400, 'invalid_yaml', `${fileName}: ${(error as Error).message}`);
   }
 }

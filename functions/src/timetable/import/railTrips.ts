@@ -1,7 +1,7 @@
 import { secondsInHour } from 'date-fns/constants';
 
 import type { Feed } from '../../gtfs/Feed';
-import { createFeedLimitError, createValueError } from '../../gtfs/feedError';
+import { createFeedError, createFeedLimitError, createValueError } from '../../gtfs/feedError';
 import type { FeedRow } from '../../gtfs/FeedRow';
 import { formatFeedTime } from '../../gtfs/feedTime';
 import { parseHeadsign } from '../../gtfs/headsign';
@@ -41,6 +41,7 @@ interface FeedTables {
   routes: ReadonlyMap<string, FeedRoute>;
   stops: ReadonlyMap<string, FeedStop>;
   services: ReadonlyMap<string, Service>;
+  frequencies: ReadonlyMap<string, number[]>;
 }
 
 /** Trams, metros, railways, funiculars and monorails, as basic or extended route types. */
@@ -62,6 +63,9 @@ export async function readRailTrips(
   warnings: string[],
 ): Promise<FeedTrip[]> {
   const tripsById = await readTrips(feed, tables);
+  const unknownId = [...tables.frequencies.keys()].find((id) => !tripsById.has(id));
+  if (unknownId)
+    throw createFeedError(`frequencies.txt: trip_id "${unknownId}" is not in trips.txt.`);
   await readCalls(feed, tripsById, tables.stops);
 
   const trips: FeedTrip[] = [];

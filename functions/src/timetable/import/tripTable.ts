@@ -4,7 +4,7 @@ import type { FeedStop } from '../../gtfs/tables';
 import type { CallTable, ReleaseData, TripRecord } from '../releaseData';
 import type { CalendarResult } from './calendar';
 import type { LinePlan } from './lines';
-import { type FeedCall, MAX_CALL_COUNT } from './railTrips';
+import { type FeedCall, type FeedTrip, MAX_CALL_COUNT } from './railTrips';
 import type { StationDetails } from './stations';
 import type { TripClassifier } from './trainTypes';
 import { getOrInsert, sumBy } from '../../collections';
@@ -30,7 +30,7 @@ export function buildTripTable(
       for (const trip of feedTrips) {
         // Junctions and other timing points are not stations.
         const calls = trip.calls.filter((call) => stationsByStop.has(call.stop));
-        const destination = trip.headsign || calls[0]!.headsign || stations.at(-1)!.name;
+        const destination = getDestination(trip, stations.at(-1)!);
         const runStarts = frequencies.get(trip.id);
         for (const runStartSeconds of runStarts ?? [trip.calls[0]!.departureSeconds]) {
           const offsetSeconds = runStartSeconds - trip.calls[0]!.departureSeconds;
@@ -59,6 +59,12 @@ export function buildTripTable(
     platform: stop.platformCode,
   }));
   return { stops, trips, calls: writer.table, headsigns: [...writer.headsignIndexes.keys()] };
+}
+
+/** Feeds that omit `trip_headsign` may repeat one `stop_headsign` on every call instead. */
+function getDestination({ headsign, calls }: FeedTrip, terminus: StationDetails): string {
+  if (headsign) return headsign;
+  return calls.slice(0, -1).every((call) => call.headsign) ? calls.at(-2)!.headsign : terminus.name;
 }
 
 function countCalls({ plans, frequencies }: TripTableSources): number {
