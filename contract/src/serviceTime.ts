@@ -1,4 +1,9 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInHour,
+} from 'date-fns/constants';
 
 import type { UtcOffset } from './timetable';
 
@@ -57,4 +62,10 @@ export function getDayOfWeek(date: string): number {
 
 export function isWeekendDate(date: string): boolean {
   return [0, 6].includes(getDayOfWeek(date));
+}
+
+/** Minutes from 02:00 to an `HH:mm` time, so that times after midnight sort last. */
+export function getMinuteOfServiceDate(time: string): number {
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return ((hours - SERVICE_DATE_ROLLOVER_HOUR + 24) % 24) * minutesInHour + minutes;
 }

@@ -1,5 +1,5 @@
-import { SERVICE_DATE_ROLLOVER_HOUR } from '@ekimae/contract/serviceTime';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { getMinuteOfServiceDate } from '@ekimae/contract/serviceTime';
+import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { parseStaffYaml, type StaffYaml } from '../../yaml/parseStaffYaml';
@@ -111,9 +111,4 @@ export type LineSettings = z.output<typeof lineSchema>;
 /** Without `text`, every setting has its default. */
 export function parseNetworkFile(text = ''): StaffYaml<NetworkFile> {
   return parseStaffYaml('Network file', text, networkFileSchema);
-}
-
-function getMinuteOfServiceDate(time: string): number {
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return ((hours - SERVICE_DATE_ROLLOVER_HOUR + 24) % 24) * minutesInHour + minutes;
 }
