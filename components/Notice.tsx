@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/layout';
+import { NARROW_SCREEN_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -21,6 +21,7 @@ export interface NoticeProps {
 export function Notice({ icon, title, message, action, isError }: NoticeProps) {
   const { colours } = useAppTheme();
   const isLargeText = useIsLargeText();
+  const isStacked = useWindowDimensions().width < NARROW_SCREEN_WIDTH || isLargeText;
   const colour = isError ? colours.danger : colours.text;
   const actionButton = action && (
     <Touchable onPress={action.onPress}>
@@ -44,9 +45,9 @@ export function Notice({ icon, title, message, action, isError }: NoticeProps) {
             {message}
           </AppText>
         )}
-        {isLargeText && actionButton}
+        {isStacked && actionButton}
       </View>
-      {!isLargeText && actionButton}
+      {!isStacked && actionButton}
     </Card>
   );
 }

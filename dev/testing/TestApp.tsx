@@ -1,7 +1,7 @@
 import { formatInstant } from '@ekimae/contract/serviceTime';
 import type { DayType } from '@ekimae/contract/timetable';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { inMemoryPersistence } from 'firebase/auth';
 import type { ReactNode } from 'react';
@@ -23,6 +23,7 @@ import {
   TEST_NETWORK,
   TEST_TIME,
 } from './railwayFixture';
+import { createStationDetail } from './stationFixture';
 import { createDeviceFakes } from '../fakes/createDeviceFakes';
 import { FakePushGateway } from '../fakes/FakePushGateway';
 
@@ -76,7 +77,7 @@ export class TestApp {
 
   /** Ends the process. Only storage and the fakes survive. */
   kill(): void {
-    cleanup();
+    screen.unmount();
     this.services.queryClient.clear();
     this.services = this.createProcessServices();
   }
@@ -120,6 +121,9 @@ export class TestApp {
   private addDefaultHandlers(): void {
     const getObservedAt = () => formatInstant(this.serverClock.getNowMs());
     this.server.on('GET', '/v1/network', () => TEST_NETWORK);
+    this.server.on('GET', /^\/v1\/stations\/([^/]+)$/, ({ pathParams: [stationId = ''] }) =>
+      createStationDetail(stationId),
+    );
     this.server.on('GET', '/v1/calendar', () => TEST_CALENDAR);
     this.server.on('GET', '/v1/status', () => ({
       observedAt: getObservedAt(),

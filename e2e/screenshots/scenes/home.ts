@@ -30,6 +30,7 @@ async function disruptLines(phone: Phone) {
 }
 
 const createOfflineAction = (minuteCount: number) => async (phone: Phone) => {
+  await phone.waitUntilIdle();
   await phone.setOffline(true);
   await phone.advanceTime(minuteCount * MINUTE_MS);
 };

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { SPACING } from '@/constants/layout';
+import { NARROW_SCREEN_WIDTH, SPACING } from '@/constants/layout';
 import { useBoardColours } from '@/hooks/useBoardColours';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { TrainTypeBadge } from '@/modules/network/components/TrainTypeBadge';
@@ -12,9 +12,6 @@ import { formatCount } from '@/utils/formatCount';
 import { CountdownLabel } from './CountdownLabel';
 import { DepartureTime } from './DepartureTime';
 import { type DepartureDisplay, describeDeparture } from '../services/departureDisplay';
-
-/** Below this width, a badge between the time and the destination leaves the destination no room. */
-const MIN_SINGLE_LINE_WIDTH = 360;
 
 interface DepartureRowProps {
   row: DepartureDisplay;
@@ -30,7 +27,7 @@ export function DepartureRow({ row, variant, isGreyed }: DepartureRowProps) {
   const { departure, replacedTime, countdown } = row;
   const { cars } = departure;
   const isBoard = variant === 'board';
-  const isSingleLine = !isBoard && !isLargeText && width >= MIN_SINGLE_LINE_WIDTH;
+  const isSingleLine = !isBoard && !isLargeText && width >= NARROW_SCREEN_WIDTH;
   const isCancelled = countdown.kind === 'cancelled';
   const punctualColour = isBoard ? board.highlight : board.text;
 

@@ -31,7 +31,7 @@ export function StationCardHeader({
   return (
     <>
       <View style={[styles.header, isInterchange && styles.headerAboveChips]}>
-        <View style={styles.names}>
+        <View style={[styles.names, isInterchange && styles.inlineNames]}>
           <AppText variant="display" role="heading" colour={board.text} maxFontSizeMultiplier={1.4}>
             {station.name}
           </AppText>
@@ -91,6 +91,12 @@ const styles = StyleSheet.create({
   },
   headerAboveChips: { paddingBottom: 0 },
   names: { flex: 1 },
+  inlineNames: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: SPACING.md },
   chip: {
     flexDirection: 'row',

@@ -56,7 +56,10 @@ function getCountdown(
   if (context.suspendedLineIds.includes(departure.lineId)) return { kind: 'suspended' };
   // All of a section or none of it: a countdown on a later row only would draw the eye to it.
   if (source === 'stale') return { kind: 'hidden' };
-  const minuteCount = getMinutesUntil(Date.parse(departure.expectedAt), context.nowMs);
+  return toCountdown(getMinutesUntil(Date.parse(departure.expectedAt), context.nowMs));
+}
+
+export function toCountdown(minuteCount: number): Countdown {
   if (minuteCount < 1) return { kind: 'due' };
   if (minuteCount <= MAX_COUNTDOWN_MIN) return { kind: 'minutes', count: minuteCount };
   return { kind: 'hours', count: Math.floor(minuteCount / minutesInHour) };
@@ -102,7 +105,7 @@ export function getSectionDisplay(
   return { rows, source, firstTrainTime: firstTrain?.time ?? null };
 }
 
-function describeCountdown(countdown: Countdown): string | null {
+export function describeCountdown(countdown: Countdown): string | null {
   switch (countdown.kind) {
     case 'minutes':
       return `in ${formatCount(countdown.count, 'minute')}`;

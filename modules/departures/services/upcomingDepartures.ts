@@ -22,6 +22,12 @@ export function getDepartureKey({ tripId, scheduledAt }: Departure): string {
   return `${Date.parse(scheduledAt)}:${tripId}`;
 }
 
+/** Matches a board row to its timetable row. Not by `tripId`, which can change with the release. */
+function getMatchKey(departure: Departure): string {
+  const { scheduledAt, destination, trainType } = departure;
+  return [Date.parse(scheduledAt), getDirectionKey(departure), destination, trainType].join();
+}
+
 /** For each direction, the time up to which the board lists every train. */
 function getBoardHorizons(board: readonly Departure[]): Map<string, number> {
   const horizons = new Map<string, number>();
@@ -79,10 +85,10 @@ export function listUpcomingDepartures(
   nowMs: number,
 ): Departure[] {
   const horizons = getBoardHorizons(board);
-  const boardKeys = new Set(board.map(getDepartureKey));
+  const boardKeys = new Set(board.map(getMatchKey));
   const scheduled = timetables
     .flatMap((timetable) => listScheduledDepartures(timetable, horizons, nowMs))
-    .filter((departure) => !boardKeys.has(getDepartureKey(departure)));
+    .filter((departure) => !boardKeys.has(getMatchKey(departure)));
   return [...board, ...scheduled]
     .map((departure) => ({ departure, expectedAtMs: Date.parse(departure.expectedAt) }))
     .filter(({ expectedAtMs }) => expectedAtMs >= nowMs)

@@ -48,7 +48,7 @@ export function LauncherTray() {
           {
             backgroundColor: colours.card,
             boxShadow: colours.shadow,
-            paddingBottom: Math.max(bottom, SPACING.sm),
+            paddingBottom: Math.max(bottom - SPACING.sm, SPACING.sm),
           },
         ]}
       >

@@ -103,7 +103,7 @@ export function StationPager({ favourites }: { favourites: FavouriteStation[] })
             <Pagination
               count={favourites.length}
               progress={progress}
-              containerStyle={styles.pagination}
+
               dotStyle={{ width: 7, height: 7, borderRadius: 4, backgroundColor: colours.outline }}
               activeDotStyle={{
                 width: 20,
@@ -130,5 +130,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   dots: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
-  pagination: { gap: 6 },
 });

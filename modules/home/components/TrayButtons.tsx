@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: SPACING.xs,
+    rowGap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
   gridButton: {

@@ -14,3 +14,14 @@ export function useStationIdParam(): string | undefined {
     (homeStationId && railway?.stationsById.has(homeStationId) ? homeStationId : undefined)
   );
 }
+
+/** The line shown on Home's current card. */
+export function useHomeLineId(): string | undefined {
+  const { railway } = useRailwayQuery();
+  const favourite = useFavouritesStore(({ favourites, currentStationId }) =>
+    favourites.find(({ stationId }) => stationId === currentStationId),
+  );
+  return (
+    favourite && (favourite.lineId ?? railway?.stationsById.get(favourite.stationId)?.lineIds[0])
+  );
+}

@@ -36,6 +36,6 @@ export function getLineStations(railway: Railway, line: Line): Station[] {
 export function getStationNumber(station: Station, line: Line): string | undefined {
   return station.stationCodes
     .filter((code) => code.startsWith(line.code))
-    .map((code) => code.slice(line.code.length).match(/^[- ]?(\d{1,3})$/)?.[1])
+    .map((code) => code.slice(line.code.length).match(/^[- ]?(\d{1,3}[A-Z]?)$/)?.[1])
     .find((stationNumber) => stationNumber !== undefined);
 }
