@@ -5,14 +5,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { groupBy } from '../collections';
 import { type DepartureCandidate, toCandidate } from './departures';
 import { formatObservedAt, getCurrentState, type LiveData } from './liveData';
-import { getDelayMin, getRunKey, isServed } from './trainRun';
+import { getDelayMin, isServed } from './trainRun';
 import type { ScheduledDeparture } from '../timetable/Release';
-import type { ServiceDay } from '../timetable/ServiceDay';
 
 /** A board has this many running trains for each line and direction, and for each platform. */
-export const MIN_TRAIN_COUNT = 3;
+const MIN_TRAIN_COUNT = 3;
 /** A platform's trains extend a board only if they leave within this time. */
-export const PLATFORM_HORIZON_MS = 30 * millisecondsInMinute;
+const PLATFORM_HORIZON_MS = 30 * millisecondsInMinute;
 
 export function buildBoards(live: LiveData, stationIds: readonly string[]): BoardsResponse {
   return {
@@ -25,25 +24,36 @@ export function buildBoards(live: LiveData, stationIds: readonly string[]): Boar
 }
 
 export function buildBoard(live: LiveData, stationId: string): Board {
-  const candidates = (live.snapshot.departuresByStationId.get(stationId) ?? []).filter((row) =>
-    live.days.some(({ date }) => date === row.serviceDate),
-  );
-  for (const day of live.days) {
-    for (const { departures } of day.getDepartureGroups(stationId)) {
-      const selected = selectScheduledDepartures(live, day, departures);
-      candidates.push(...selected.map((departure) => toCandidate(stationId, day, departure)));
+  const rows: { row: DepartureCandidate; isLast: boolean }[] = [];
+  for (const lineCandidates of groupBy(listCandidates(live, stationId), getLineId).values()) {
+    for (const candidates of groupBy(lineCandidates, getDirection).values()) {
+      for (const row of selectPrefix(candidates, live.nowMs)) {
+        rows.push({ row, isLast: isLastTrain(row, candidates) });
+      }
     }
   }
-
-  const directions = groupBy(candidates, ({ trip }) => `${trip.direction} ${trip.lineId}`);
-  const rows = [...directions.values()].flatMap((group) =>
-    selectPrefix(group, live.nowMs).map((row) => ({ row, isLastTrain: isLastTrain(row, group) })),
-  );
   rows.sort((left, right) => left.row.expectedMs - right.row.expectedMs);
   return {
     stationId,
-    departures: rows.map(({ row, isLastTrain }) => describeDeparture(live, row, isLastTrain)),
+    departures: rows.map(({ row, isLast }) => describeDeparture(live, row, isLast)),
   };
+}
+
+const getLineId = ({ trip }: DepartureCandidate) => trip.lineId;
+const getDirection = ({ trip }: DepartureCandidate) => trip.direction;
+
+function listCandidates({ days, snapshot, nowMs }: LiveData, stationId: string) {
+  const candidates: DepartureCandidate[] = [];
+  for (const day of days) {
+    const realtime = snapshot.daysByDate.get(day.date);
+    candidates.push(...(realtime?.departuresByStationId.get(stationId) ?? []));
+    const nowSeconds = (nowMs - day.startMs) / 1000;
+    for (const { departures } of day.getDepartureGroups(stationId)) {
+      const selected = selectScheduledDepartures(departures, nowSeconds, realtime?.tripIds);
+      for (const departure of selected) candidates.push(toCandidate(stationId, day, departure));
+    }
+  }
+  return candidates;
 }
 
 /**
@@ -51,26 +61,33 @@ export function buildBoard(live: LiveData, stationId: string): Board {
  * and the day's last, which `isLastTrain` needs.
  */
 function selectScheduledDepartures(
-  { snapshot, nowMs }: LiveData,
-  day: ServiceDay,
   departures: readonly ScheduledDeparture[],
+  nowSeconds: number,
+  realtimeTripIds: ReadonlySet<string> | undefined,
 ): ScheduledDeparture[] {
-  const hasNoRealtimeData = ({ trip }: ScheduledDeparture) =>
-    !snapshot.runs.has(getRunKey(day.date, trip.id));
-  const nowSeconds = (nowMs - day.startMs) / 1000;
-  let endSeconds = nowSeconds + PLATFORM_HORIZON_MS / 1000;
-
   const selected: ScheduledDeparture[] = [];
-  for (const departure of departures) {
-    if (departure.departureSeconds < nowSeconds) continue;
+  let endSeconds = nowSeconds + PLATFORM_HORIZON_MS / 1000;
+  for (let index = findFirstIndexFrom(departures, nowSeconds); index < departures.length; index++) {
+    const departure = departures[index]!;
     if (selected.length >= MIN_TRAIN_COUNT && departure.departureSeconds > endSeconds) break;
-    if (!hasNoRealtimeData(departure)) continue;
+    if (realtimeTripIds?.has(departure.trip.id)) continue;
     selected.push(departure);
     endSeconds = Math.max(endSeconds, departure.departureSeconds);
   }
-  const lastDeparture = departures.findLast(hasNoRealtimeData);
+  const lastDeparture = departures.findLast(({ trip }) => !realtimeTripIds?.has(trip.id));
   if (lastDeparture && lastDeparture !== selected.at(-1)) selected.push(lastDeparture);
   return selected;
+}
+
+/** Binary search for the first departure at or after `seconds`. */
+function findFirstIndexFrom(departures: readonly ScheduledDeparture[], seconds: number): number {
+  let [low, high] = [0, departures.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (departures[middle]!.departureSeconds < seconds) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /**
@@ -96,14 +113,20 @@ function selectPrefix(candidates: DepartureCandidate[], nowMs: number): Departur
 
 /** When the timetabled last train is cancelled, the one before it is the last. */
 function isLastTrain(row: DepartureCandidate, direction: DepartureCandidate[]): boolean {
-  const isLaterTrain = (other: DepartureCandidate) =>
-    other.scheduledMs > row.scheduledMs && other.serviceDate === row.serviceDate && isServed(other);
-  return isServed(row) && !direction.some(isLaterTrain);
+  const { scheduledMs, serviceDate } = row;
+  return (
+    isServed(row) &&
+    !direction.some(
+      (other) =>
+        other.scheduledMs > scheduledMs && other.serviceDate === serviceDate && isServed(other),
+    )
+  );
 }
 
 /** Fields that repeat from row to row are adjacent, which makes the compressed body smaller. */
 function describeDeparture(live: LiveData, row: DepartureCandidate, isLast: boolean): Departure {
   const { trip, scheduledMs, expectedMs } = row;
+  const scheduledAt = formatInstant(scheduledMs);
   return {
     delayMin: getDelayMin(scheduledMs, expectedMs),
     state: getCurrentState(live, row.state),
@@ -118,7 +141,7 @@ function describeDeparture(live: LiveData, row: DepartureCandidate, isLast: bool
     destination: row.destination,
     tripId: trip.id,
     time: formatClockTime(scheduledMs, live.timetable.utcOffsets),
-    scheduledAt: formatInstant(scheduledMs),
-    expectedAt: formatInstant(expectedMs),
+    scheduledAt,
+    expectedAt: expectedMs === scheduledMs ? scheduledAt : formatInstant(expectedMs),
   };
 }

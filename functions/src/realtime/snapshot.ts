@@ -2,7 +2,7 @@ import { STALE_AGE_MS, type TrainPosition } from '@ekimae/contract/live';
 import type { FeedKind } from '@ekimae/contract/realtimeFeed';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { groupBy } from '../collections';
+import { getOrInsert } from '../collections';
 import { type DepartureCandidate, listRunDepartures } from './departures';
 import type { Feed, VehiclePosition } from './feedMessage';
 import { describePosition, locateByPredictions, locateVehicle, type Location } from './positions';
@@ -13,6 +13,12 @@ import type { ActiveRelease } from '../timetable/ActiveRelease';
 /** A vehicle's report gives way to predictions that are this much newer. */
 const MAX_VEHICLE_LAG_MS = 2 * millisecondsInMinute;
 
+/** The departures that replace the timetabled ones of `tripIds`, on one service date. */
+interface RealtimeDay {
+  tripIds: Set<string>;
+  departuresByStationId: Map<string, DepartureCandidate[]>;
+}
+
 /** The realtime feeds applied to the timetable. It does not depend on the time, and is immutable. */
 export interface Snapshot {
   /** The timestamp of the trip updates. */
@@ -21,8 +27,7 @@ export interface Snapshot {
   locatedAtMs: number | null;
   /** The runs that have realtime data, by run key. */
   runs: ReadonlyMap<string, TrainRun>;
-  /** The departures of `runs`. They replace the timetabled departures of those runs. */
-  departuresByStationId: ReadonlyMap<string, DepartureCandidate[]>;
+  daysByDate: ReadonlyMap<string, RealtimeDay>;
   /** By run key. */
   positions: ReadonlyMap<string, TrainPosition>;
 }
@@ -39,11 +44,16 @@ export function buildSnapshot(
 
   const runs = new Map<string, TrainRun>();
   const positions = new Map<string, TrainPosition>();
-  const departures: DepartureCandidate[] = [];
+  const daysByDate = new Map<string, RealtimeDay>();
   for (const [key, match] of new Map([...tripUpdates.matches, ...vehicles.matches])) {
     const vehicle = vehicles.matches.get(key)?.entity.vehicle;
     const run = { ...match.run, vehicleId: vehicle?.vehicle?.id || match.run.vehicleId };
     runs.set(key, run);
+    const day = getOrInsert(daysByDate, run.day.date, () => ({
+      tripIds: new Set<string>(),
+      departuresByStationId: new Map(),
+    }));
+    day.tripIds.add(run.trip.id);
     if (run.isDeleted) continue;
 
     const reported = vehicle
@@ -55,16 +65,15 @@ export function buildSnapshot(
     if (location && locatedAtMs - location.observedAtMs <= STALE_AGE_MS) {
       positions.set(key, describePosition(run, location));
     }
-    departures.push(...listRunDepartures(run, countPassedStops(run, reported, predictedAtMs)));
+    for (const departure of listRunDepartures(
+      run,
+      countPassedStops(run, reported, predictedAtMs),
+    )) {
+      getOrInsert(day.departuresByStationId, departure.stationId, () => []).push(departure);
+    }
   }
 
-  return {
-    predictedAtMs,
-    locatedAtMs: locatedAtMs || null,
-    runs,
-    departuresByStationId: groupBy(departures, ({ stationId }) => stationId),
-    positions,
-  };
+  return { predictedAtMs, locatedAtMs: locatedAtMs || null, runs, daysByDate, positions };
 }
 
 function getReportMs({ timestamp }: VehiclePosition, feedTimestampMs: number): number {
