@@ -42,7 +42,10 @@ export function SwitchRow({ isOn, onChange, accessibilityLabel, ...rowProps }: S
 }
 
 function SwitchIndicator({ isOn }: { isOn: boolean }) {
-  const { colours } = useAppTheme();
+  const { colours, scheme } = useAppTheme();
+  // The dark themes' accents are too pale for a white thumb.
+  const darkThumbColour = isOn ? colours.onAccent : colours.textMuted;
+  const thumbColour = scheme === 'dark' ? darkThumbColour : colours.paper;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
@@ -51,7 +54,7 @@ function SwitchIndicator({ isOn }: { isOn: boolean }) {
       <Animated.View
         style={[
           styles.thumb,
-          { backgroundColor: colours.paper, boxShadow: colours.shadow },
+          { backgroundColor: thumbColour, boxShadow: colours.shadow },
           thumbStyle,
         ]}
       />

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -28,6 +29,13 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+}));
+jest.mock('expo-constants', () => ({
+  expoConfig: { android: { package: 'test.example.ekimae' } },
+}));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -125,6 +133,17 @@ describe('ExpoLocalNotifier', () => {
     const behaviour = await handler.handleNotification({ request: { trigger } });
 
     expect(behaviour).toMatchObject({ shouldShowBanner: expected, shouldPlaySound: expected });
+  });
+
+  test('opens the exact-alarm setting of this app', async () => {
+    await new ExpoLocalNotifier().openExactAlarmSetting();
+
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+      {
+        data: 'package:test.example.ekimae',
+      },
+    );
   });
 
   test('reports the tap that launched the app, and clears it', () => {

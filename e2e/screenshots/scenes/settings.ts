@@ -1,3 +1,5 @@
+import { setLineStatus } from '@/dev/sample/publishSample';
+
 import type { Phone } from '../../support/Phone';
 import type { Scene } from '../Scene';
 
@@ -68,9 +70,29 @@ export const scenes: Scene[] = [
     beforeLaunch: (phone) => phone.failRequests('/v1/network'),
     act: (phone) => phone.getByText('Try again').waitFor(),
   },
+  {
+    name: 'push-notification',
+    path: '/status',
+    railway: {},
+    async act(phone) {
+      await subscribeToMainLine(phone);
+      await setLineStatus(phone.railway.target, 'main', 'delayed', 'Signal check');
+      await phone.refresh();
+    },
+  },
   { name: 'wallpaper-none', path: WALLPAPER_PATH },
   { name: 'wallpaper-crop', path: WALLPAPER_PATH, act: (phone) => phone.tap('Choose a photo') },
   { name: 'wallpaper-set', path: WALLPAPER_PATH, act: setWallpaper },
+  {
+    name: 'wallpaper-crop-adjusted',
+    path: WALLPAPER_PATH,
+    async act(phone) {
+      await phone.tap('Choose a photo');
+      await phone.tap('Zoom in');
+      await phone.waitUntilIdle();
+      await phone.drag(phone.page.getByTestId('crop-view'), { deltaX: -120, deltaY: -60 });
+    },
+  },
   {
     name: 'wallpaper-unreadable',
     path: WALLPAPER_PATH,

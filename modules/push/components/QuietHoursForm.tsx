@@ -29,8 +29,8 @@ export function QuietHoursForm({ savedQuietHours, onSubmit }: QuietHoursFormProp
 
   return (
     <ScrollContent>
-      <AppText isMuted>
-        No disruption alerts between these times on your phone. Alighting alerts still sound.
+      <AppText variant="caption" isMuted>
+        Silences disruption alerts, by your phone’s clock. Alighting alerts still sound.
       </AppText>
       <View role="tablist" style={styles.row}>
         {BOUNDS.map(({ field, label }) => (

@@ -10,7 +10,9 @@ import type { ImageSize, Photo } from '@/services/PhotoLibrary';
 import { fitSize } from '../services/wallpaperGeometry';
 
 const MAX_ZOOM = 5;
-const FRAME_MARGIN = RADIUS.card + SPACING.md;
+/** The view reaches this far under the header, to fill its round corners. */
+const HEADER_OVERLAP = RADIUS.card;
+const FRAME_MARGIN = SPACING.lg;
 
 interface CropViewProps {
   photo: Photo;
@@ -20,56 +22,67 @@ interface CropViewProps {
 /** The photo pans and zooms behind a fixed frame that has the screen's aspect ratio. */
 export function CropView({ photo, cropRef }: CropViewProps) {
   const { board } = useAppTheme();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const [viewSize, setViewSize] = useState<ImageSize | null>(null);
   const frameSize =
     viewSize &&
-    fitSize(window, {
+    fitSize(windowSize, {
       width: viewSize.width - 2 * FRAME_MARGIN,
-      height: viewSize.height - 2 * FRAME_MARGIN,
+      height: viewSize.height - 2 * FRAME_MARGIN - HEADER_OVERLAP,
     });
 
   return (
     <View
       testID="crop-view"
       style={[styles.view, { backgroundColor: board.background }]}
-      // The frame keeps its first size: a resize would move the photo from where the rider put it.
-      onLayout={({ nativeEvent }) => setViewSize(viewSize ?? nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
     >
       {frameSize && (
-        <CropZoom
-          ref={cropRef}
-          cropSize={frameSize}
-          resolution={photo}
-          maxScale={MAX_ZOOM}
-          panMode="clamp"
-          OverlayComponent={() => <CropFrame size={frameSize} shadeWidth={window.height} />}
-        >
-          <Image
-            source={{ uri: photo.uri }}
-            alt="Your photo"
-            allowDownscaling={false}
-            cachePolicy="none"
-            style={styles.photo}
-          />
-        </CropZoom>
+        <>
+          <CropZoom
+            ref={cropRef}
+            cropSize={frameSize}
+            resolution={photo}
+            maxScale={MAX_ZOOM}
+            panMode="clamp"
+          >
+            <Image
+              source={{ uri: photo.uri }}
+              alt="Your photo"
+              allowDownscaling={false}
+              cachePolicy="none"
+              style={styles.fill}
+            />
+          </CropZoom>
+          <CropFrame size={frameSize} />
+        </>
       )}
     </View>
   );
 }
 
-/** A wide translucent border shades everything outside the frame. */
-function CropFrame({ size, shadeWidth }: { size: ImageSize; shadeWidth: number }) {
+/** Shades everything outside the frame. */
+function CropFrame({ size }: { size: ImageSize }) {
   const { colours } = useAppTheme();
+  const shade = [styles.fill, { backgroundColor: colours.scrim }];
   return (
-    <View style={{ borderWidth: shadeWidth, borderColor: colours.scrim }}>
-      <View style={[size, styles.frame, { borderColor: colours.paper }]} />
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={[shade, styles.topShade]} />
+      <View style={styles.row}>
+        <View style={shade} />
+        <View style={[size, styles.frame, { borderColor: colours.paper }]} />
+        <View style={shade} />
+      </View>
+      <View style={shade} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1, overflow: 'hidden' },
-  photo: { flex: 1 },
+  view: { flex: 1, overflow: 'hidden', marginTop: -HEADER_OVERLAP, paddingTop: HEADER_OVERLAP },
+  fill: { flexGrow: 1 },
+  overlay: { pointerEvents: 'none' },
+  topShade: { flexBasis: HEADER_OVERLAP },
+  row: { flexDirection: 'row' },
   frame: { borderWidth: 2 },
 });

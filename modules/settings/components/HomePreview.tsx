@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { RADIUS } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
@@ -8,14 +9,17 @@ import { fitSize } from '../services/wallpaperGeometry';
 import { useHasWallpaper } from '../store/useWallpaperStore';
 
 const HEIGHT_FRACTION = 0.5;
-const DEPARTURE_WIDTHS = ['52%', '40%', '46%', '36%'] as const;
+const DEPARTURE_WIDTHS = ['52%', '40%', '46%', '36%', '49%'] as const;
 
 /** A miniature of Home with the tray closed, in the current theme and wallpaper. */
 export function HomePreview() {
   const { colours, board } = useAppTheme();
   const hasWallpaper = useHasWallpaper();
-  const window = useWindowDimensions();
-  const size = fitSize(window, { width: window.width, height: window.height * HEIGHT_FRACTION });
+  const windowSize = useWindowDimensions();
+  const size = fitSize(windowSize, {
+    width: windowSize.width,
+    height: windowSize.height * HEIGHT_FRACTION,
+  });
   return (
     <View
       accessible
@@ -38,6 +42,9 @@ export function HomePreview() {
           </View>
         ))}
       </View>
+      <View style={styles.freeArea}>
+        {!hasWallpaper && <Icon name="image-outline" size={40} colour={colours.outline} />}
+      </View>
       <View style={[styles.tray, { backgroundColor: colours.card, boxShadow: colours.shadow }]}>
         <View style={[styles.bar, styles.trayHandle, { backgroundColor: colours.outline }]} />
       </View>
@@ -49,7 +56,7 @@ const styles = StyleSheet.create({
   phone: { alignSelf: 'center', overflow: 'hidden', borderWidth: 2, borderRadius: RADIUS.card },
   header: { height: '10%', borderBottomLeftRadius: 10, borderBottomRightRadius: 10 },
   card: {
-    height: '36%',
+    height: '44%',
     margin: 8,
     padding: 12,
     borderRadius: 10,
@@ -59,9 +66,9 @@ const styles = StyleSheet.create({
   stationName: { width: '60%', height: 10 },
   departure: { flexDirection: 'row', justifyContent: 'space-between' },
   countdown: { width: '16%' },
+  freeArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   tray: {
     height: '7%',
-    marginTop: 'auto',
     alignItems: 'center',
     justifyContent: 'center',
     borderTopLeftRadius: 10,

@@ -2,6 +2,9 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SectionTitle } from '@/components/SectionTitle';
+import { AccountSettingsRow } from '@/modules/auth/components/AccountSettingsRow';
+import { SignOutRow } from '@/modules/auth/components/SignOutRow';
+import { useMember } from '@/modules/auth/hooks/useMember';
 import { BluetoothSettingsRow } from '@/modules/beacons/components/BluetoothSettingsRow';
 import { DisruptionAlertSettings } from '@/modules/push/components/DisruptionAlertSettings';
 
@@ -9,6 +12,7 @@ import { AboutSettings } from './AboutSettings';
 import { AppearanceSettings } from './AppearanceSettings';
 
 export function SettingsScreen() {
+  const member = useMember();
   return (
     <Screen title="Settings">
       <ScrollContent>
@@ -18,6 +22,8 @@ export function SettingsScreen() {
         <AppearanceSettings />
         <RowGroup>
           <BluetoothSettingsRow />
+          <AccountSettingsRow />
+          {member && <SignOutRow />}
         </RowGroup>
         <SectionTitle>About</SectionTitle>
         <AboutSettings />

@@ -53,7 +53,7 @@ function Swatch({ halves, isSelected }: { halves: [string, string]; isSelected: 
   return (
     <Svg width={SWATCH_SIZE} height={SWATCH_SIZE} viewBox="-25 -25 50 50">
       {/* The outline separates a dark half from a dark card. */}
-      <Circle r={20.5} fill={colours.border} />
+      <Circle r={21} fill={colours.border} />
       <Circle r={20} fill={halves[0]} />
       <Path d="M14.14 -14.14 A20 20 0 0 1 -14.14 14.14 Z" fill={halves[1]} />
       {isSelected && <Circle r={23.5} fill="none" stroke={colours.text} strokeWidth={2} />}

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +7,7 @@ import type { CropZoomRefType } from 'react-native-zoom-toolkit';
 import { ActionButton } from '@/components/ActionButton';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/layout';
+import { SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { useServices } from '@/hooks/useServices';
 import type { CropRectangle, Photo } from '@/services/PhotoLibrary';
 import { showToast } from '@/store/useToastStore';
@@ -41,21 +40,21 @@ export function WallpaperCropScreen({ photo, onClose }: { photo: Photo; onClose(
 
   return (
     <Screen title="Move and zoom" onBack={onClose}>
-      {/* On iOS, dragging the photo to the right would otherwise leave the screen. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <View style={styles.cropArea}>
         <CropView photo={photo} cropRef={cropRef} />
+        {save.isError && (
+          <View style={styles.error}>
+            <Notice
+              isError
+              icon="alert-circle-outline"
+              title="Couldn't save the wallpaper"
+              message="Free up some space and try again."
+            />
+          </View>
+        )}
       </View>
       <View style={[styles.footer, { paddingBottom: bottom + SPACING.lg }]}>
         <CropControls cropRef={cropRef} />
-        {save.isError && (
-          <Notice
-            isError
-            icon="alert-circle-outline"
-            title="Couldn't save the wallpaper"
-            message="Free up some space and try again."
-          />
-        )}
         <ActionButton
           label="Set wallpaper"
           isBusy={save.isPending}
@@ -67,7 +66,8 @@ export function WallpaperCropScreen({ photo, onClose }: { photo: Photo; onClose(
 }
 
 const styles = StyleSheet.create({
-  // It reaches under the header's round corners.
-  cropArea: { flex: 1, marginTop: -RADIUS.card },
+  cropArea: { flex: 1 },
+  // It floats, because resizing the crop view would move the photo.
+  error: { position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, bottom: SPACING.md },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm, gap: SPACING.sm },
 });

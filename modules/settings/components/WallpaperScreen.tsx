@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -19,6 +20,10 @@ export function WallpaperScreen() {
   const hasWallpaper = useHasWallpaper();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const pick = useMutation({ mutationFn: () => services.photoLibrary.pickPhoto() });
+  const navigation = useNavigation();
+
+  // On iOS, dragging the photo to the right would otherwise leave the screen.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !pick.data }), [navigation, pick.data]);
 
   if (pick.data) return <WallpaperCropScreen photo={pick.data} onClose={pick.reset} />;
   return (
