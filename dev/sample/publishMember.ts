@@ -3,14 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { formatInstant } from '@ekimae/contract/serviceTime';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { ContentStore } from '@/functions/src/content/ContentStore';
+import { createBackend } from '@/functions/src/backend';
 import { couponSection } from '@/functions/src/events/contentSections';
-import { grantCoupon } from '@/functions/src/events/holdings';
+import { grantCoupon, redeemCoupon } from '@/functions/src/events/holdings';
 import { addStamp } from '@/functions/src/events/stamps';
 import { createMemberRecord, deleteMemberData } from '@/functions/src/members/memberRecords';
 
 import { publishContent } from '../backend/publishContent';
-import { fetchIdToken } from '../backend/testUsers';
 import { TEST_MEMBER } from '../testLogins';
 import { getSampleDate } from './sampleDates';
 import type { SampleTarget } from './SampleTarget';
@@ -28,34 +27,31 @@ const COUPONS: [id: string, title: string, shopId: string, icon: string, dayOffs
 
 /** Gives the test member a coupon in each wallet tab, and part of the sample rally's stamps. */
 export async function publishSampleMember(target: SampleTarget): Promise<void> {
-  const { firestore, clock } = target;
-  const memberId = await ensureTestUser(target);
+  const { firestore, auth } = target;
+  const [memberId] = await Promise.all([ensureTestUser(target), publishSampleCoupons(target)]);
+  // The member's history is written by a backend whose clock is a day behind.
+  const clock = { getNowMs: () => target.clock.getNowMs() - millisecondsInDay };
+  const backend = createBackend({ firestore, auth, clock, config: {}, logger: console });
+
   await deleteMemberData(firestore, memberId);
-  await createMemberRecord(target, {
+  const member = await createMemberRecord(backend, {
     userId: memberId,
     email: TEST_MEMBER.email,
     nickname: 'Test member',
     birthYear: 1990,
   });
 
-  const collectedAt = formatInstant(clock.getNowMs() - millisecondsInDay);
-  await Promise.all([
-    ...SAMPLE_RALLY.stampPointIds
-      .slice(0, COLLECTED_STAMP_COUNT)
-      .map((stampPointId) =>
-        addStamp(firestore, { memberId, eventId: SAMPLE_RALLY.id, stampPointId, collectedAt }),
-      ),
-    grantSampleCoupons(target, memberId),
-  ]);
-
-  const idToken = await fetchIdToken(TEST_MEMBER.email, TEST_MEMBER.password);
-  await target.rider.post(
-    `/v1/coupons/${USED_COUPON_ID}/uses`,
-    { idempotencyKey: randomUUID() },
-    { headers: { Authorization: `Bearer ${idToken}` } },
-  );
+  const collectedAt = formatInstant(clock.getNowMs());
+  for (const stampPointId of SAMPLE_RALLY.stampPointIds.slice(0, COLLECTED_STAMP_COUNT)) {
+    await addStamp(firestore, { memberId, eventId: SAMPLE_RALLY.id, stampPointId, collectedAt });
+  }
+  for (const { coupon } of (await backend.content.getItems(couponSection)).values()) {
+    if (COUPONS.some(([id]) => id === coupon.id)) await grantCoupon(firestore, memberId, coupon);
+  }
+  await redeemCoupon(backend, member, USED_COUPON_ID, randomUUID());
 }
 
+/** Backends share one Auth emulator, so another one may have created the user. */
 async function ensureTestUser({ auth }: SampleTarget): Promise<string> {
   const user = await auth
     .createUser({ ...TEST_MEMBER, emailVerified: true })
@@ -63,23 +59,16 @@ async function ensureTestUser({ auth }: SampleTarget): Promise<string> {
   return user.uid;
 }
 
-async function grantSampleCoupons(target: SampleTarget, memberId: string): Promise<void> {
-  await publishContent(target.operator, {
+function publishSampleCoupons({ operator, clock }: SampleTarget) {
+  return publishContent(operator, {
     coupons: COUPONS.map(([id, title, shopId, icon, dayOffset]) => ({
       id,
       title,
       shopId,
       icon,
       terms: 'Show this screen before you pay. Not valid with other offers.',
-      validFrom: getSampleDate(target.clock, -30),
-      validTo: getSampleDate(target.clock, dayOffset),
+      validFrom: getSampleDate(clock, -30),
+      validTo: getSampleDate(clock, dayOffset),
     })),
   });
-  const store = new ContentStore({ ...target, config: {}, logger: console });
-  const published = await store.getItems(couponSection);
-  await Promise.all(
-    [...published.values()]
-      .filter(({ coupon }) => COUPONS.some(([id]) => id === coupon.id))
-      .map(({ coupon }) => grantCoupon(target.firestore, memberId, coupon)),
-  );
 }

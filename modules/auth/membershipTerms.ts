@@ -5,11 +5,11 @@ export const MEMBERSHIP_TERMS = [
   },
   {
     heading: 'What we keep',
-    text: 'We keep your e-mail address, nickname and birth year, the stamps you collect, the coupons you hold, and when you collected or used each one. They are stored with Google Firebase, which also checks your password. The railway cannot see your password.',
+    text: 'We keep your e-mail address, nickname and birth year, the stamps you collect, the coupons you hold, and when you collected or used each one. They are stored with Google Firebase, which also checks your password. We keep no readable copy of it.',
   },
   {
     heading: 'How we use it',
-    text: 'We use it to sign you in and to run events and coupons. We write to you only about your account. Your favourite stations stay on your phone, and the app never sends your location.',
+    text: 'We use it to sign you in and to run events and coupons. We write to you only about your account. Your favourite stations are saved on your phone, not in your account.',
   },
   {
     heading: 'Stamps and coupons',

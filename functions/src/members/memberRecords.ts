@@ -26,10 +26,11 @@ export async function findMember(firestore: Firestore, userId: string): Promise<
 export async function createMemberRecord(
   { firestore, clock }: Pick<BackendContext, 'firestore' | 'clock'>,
   { userId, email, nickname, birthYear }: Omit<Member, 'createdAt'>,
-): Promise<void> {
+): Promise<Member> {
   const createdAt = formatInstant(clock.getNowMs());
   const document: MemberDocument = { version: 1, email, nickname, birthYear, createdAt };
   await getMemberReference(firestore, userId).create(document);
+  return { userId, email, nickname, birthYear, createdAt };
 }
 
 /** Removes the record, stamps and holdings. Running it again is harmless. */

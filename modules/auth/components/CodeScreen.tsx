@@ -20,6 +20,7 @@ import { playHaptic } from '@/utils/haptics';
 
 import { AuthErrorNotice } from './AuthErrorNotice';
 import { FormField } from './FormField';
+import { FormIntro } from './FormIntro';
 import { FormSubmit } from './FormSubmit';
 import { ResendButton } from './ResendButton';
 import { useAuthMutation } from '../hooks/useAuthMutation';
@@ -68,20 +69,19 @@ function CodeForm({ registration }: { registration: Registration }) {
 
   return (
     <ScrollContent>
-      <AppText isMuted>
-        Enter the {CODE_LENGTH}-digit code that we sent to{' '}
-        <AppText weight="semibold">{registration.email}</AppText>. It works for{' '}
-        {CODE_LIFETIME_MINUTES} minutes.
-      </AppText>
+      <FormIntro icon="mail-outline">
+        We sent a code to{'\n'}
+        <AppText weight="semibold">{registration.email}</AppText>
+      </FormIntro>
       <FormField
         control={control}
         name="code"
         label="Confirmation code"
+        hint={`${CODE_LENGTH} digits, valid for ${CODE_LIFETIME_MINUTES} minutes`}
         error={fieldError}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        maxFontSizeMultiplier={1.3}
         onChangeText={submitIfComplete}
         style={styles.code}
       />
@@ -94,7 +94,7 @@ function CodeForm({ registration }: { registration: Registration }) {
       <AuthErrorNotice error={resend.error} />
       <ResendButton isBusy={resend.isPending} onPress={() => resend.submit(registration.email)} />
       <Notice
-        icon="mail-unread-outline"
+        icon="help-circle-outline"
         title="No code?"
         message="Look in your spam folder. If you're already a member, we sent a reminder instead."
         action={{ label: 'Sign in', onPress: openSignIn }}
@@ -106,10 +106,10 @@ function CodeForm({ registration }: { registration: Registration }) {
 const styles = StyleSheet.create({
   code: {
     minHeight: 64,
-    fontSize: 30,
+    fontSize: 28,
     fontFamily: FONT_FAMILIES.bold,
     fontVariant: ['tabular-nums'],
-    letterSpacing: 10,
+    letterSpacing: 6,
     textAlign: 'center',
   },
 });

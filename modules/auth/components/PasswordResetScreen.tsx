@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
-import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 
 import { EmailField } from './EmailField';
+import { FormIntro } from './FormIntro';
 import { FormSubmit } from './FormSubmit';
 import { useAuthMutation } from '../hooks/useAuthMutation';
 import { requestPasswordReset } from '../services/accountService';
@@ -34,7 +34,9 @@ export function PasswordResetScreen() {
           />
         ) : (
           <>
-            <AppText isMuted>{"We'll e-mail you a link to set a new password."}</AppText>
+            <FormIntro icon="key-outline">
+              {"We'll e-mail you a link to set a new password."}
+            </FormIntro>
             <EmailField
               control={control}
               name="email"

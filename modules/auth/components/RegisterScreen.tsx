@@ -8,7 +8,6 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useServices } from '@/hooks/useServices';
@@ -16,6 +15,7 @@ import { useServices } from '@/hooks/useServices';
 import { ConsentField } from './ConsentField';
 import { EmailField } from './EmailField';
 import { FormField } from './FormField';
+import { FormIntro } from './FormIntro';
 import { FormSubmit } from './FormSubmit';
 import { PasswordField } from './PasswordField';
 import { useAuthMutation } from '../hooks/useAuthMutation';
@@ -38,7 +38,9 @@ export function RegisterScreen() {
   return (
     <Screen title="Register" subtitle="Step 1 of 2">
       <ScrollContent>
-        <AppText isMuted>{"It's free. We'll e-mail you a code to confirm your address."}</AppText>
+        <FormIntro icon="ticket-outline">
+          {"Membership is free. We'll e-mail you a code to confirm your address."}
+        </FormIntro>
         <EmailField
           control={control}
           name="email"

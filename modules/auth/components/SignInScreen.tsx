@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 
 import { EmailField } from './EmailField';
+import { FormIntro } from './FormIntro';
 import { FormSubmit } from './FormSubmit';
 import { PasswordField } from './PasswordField';
 import { useAuthMutation } from '../hooks/useAuthMutation';
@@ -30,7 +31,9 @@ export function SignInScreen() {
   return (
     <Screen title="Sign in">
       <ScrollContent>
-        <AppText isMuted>Sign in to see your stamps and coupons.</AppText>
+        <FormIntro icon="person-circle-outline">
+          Welcome back. Sign in to see your stamps and coupons.
+        </FormIntro>
         <EmailField
           control={control}
           name="email"

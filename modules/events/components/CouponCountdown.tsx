@@ -3,17 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNowMs } from '@/hooks/useNow';
 import { formatCount } from '@/utils/formatCount';
 
 import { splitDuration } from '../services/eventWording';
 
-/** Four cells share one row, so their text grows less than the rest of the screen's. */
-const MAX_CELL_FONT_SCALE = 1.2;
-
 export function CouponCountdown({ label, endAt }: { label: string; endAt: string }) {
   const { board } = useAppTheme();
   const { days, hours, minutes, seconds } = splitDuration(Date.parse(endAt) - useNowMs(1000));
+  const cellWidth = useIsLargeText() ? '50%' : '25%';
   const cells = { days, hours, min: minutes, sec: seconds };
   const spokenTime = [
     formatCount(days, 'day'),
@@ -33,20 +32,11 @@ export function CouponCountdown({ label, endAt }: { label: string; endAt: string
       </AppText>
       <View style={styles.row}>
         {Object.entries(cells).map(([unit, value]) => (
-          <View key={unit} style={styles.cell}>
-            <AppText
-              variant="display"
-              colour={board.highlight}
-              isTabular
-              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-            >
+          <View key={unit} style={[styles.cell, { width: cellWidth }]}>
+            <AppText variant="display" colour={board.highlight} isTabular>
               {String(value).padStart(2, '0')}
             </AppText>
-            <AppText
-              variant="micro"
-              colour={board.text}
-              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-            >
+            <AppText variant="micro" colour={board.text}>
               {unit}
             </AppText>
           </View>
@@ -58,6 +48,6 @@ export function CouponCountdown({ label, endAt }: { label: string; endAt: string
 
 const styles = StyleSheet.create({
   panel: { padding: SPACING.md, gap: SPACING.xs, borderRadius: RADIUS.tile },
-  row: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { alignItems: 'center' },
 });

@@ -26,7 +26,7 @@ interface CouponOutcomeProps {
 export function CouponOutcome({ outcome, instant }: CouponOutcomeProps) {
   const { colours } = useAppTheme();
   const { utcOffsets } = useRailway();
-  const useAge = useTimeSelector((nowMs) => formatUseAge(Date.parse(instant), nowMs));
+  const ageText = useTimeSelector((nowMs) => formatUseAge(Date.parse(instant), nowMs));
   const { icon, title } = OUTCOMES[outcome];
   const isAccepted = outcome === 'justUsed';
   const colour = isAccepted ? colours.success : colours.textMuted;
@@ -42,7 +42,7 @@ export function CouponOutcome({ outcome, instant }: CouponOutcomeProps) {
       </AppText>
       {outcome !== 'expired' && (
         <AppText variant="title" isCentred isTabular>
-          {useAge}
+          {ageText}
         </AppText>
       )}
       <AppText isMuted isCentred>

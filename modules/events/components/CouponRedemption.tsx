@@ -51,7 +51,7 @@ export function CouponRedemption({ holding }: { holding: CouponHolding }) {
 
   return (
     <>
-      <CouponTicket coupon={coupon}>
+      <CouponTicket coupon={coupon} isGreyed={phase === 'expired' || phase === 'alreadyUsed'}>
         {phase === 'usable' && <CouponCountdown label="Expires in" endAt={coupon.validTo} />}
         {phase === 'notStarted' && <CouponCountdown label="Starts in" endAt={coupon.validFrom} />}
         {phase === 'expired' && <CouponOutcome outcome={phase} instant={coupon.validTo} />}

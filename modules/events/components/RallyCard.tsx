@@ -29,7 +29,8 @@ export function RallyCard({ event }: { event: RallyEvent }) {
   );
   const collectedCount = event.stampPoints.filter((point) => point.collectedAt).length;
   const isComplete = collectedCount === event.stampPoints.length;
-  const progress = isComplete ? 'Complete' : `${collectedCount} of ${event.stampPoints.length}`;
+  const count = isComplete ? 'Complete' : `${collectedCount} of ${event.stampPoints.length}`;
+  const progress = phase === 'upcoming' ? 'Soon' : count;
 
   return (
     <Card style={[styles.card, { backgroundColor: board.background }]}>
@@ -53,7 +54,7 @@ export function RallyCard({ event }: { event: RallyEvent }) {
           <Icon name="information-circle-outline" size={22} colour={board.textMuted} />
         </View>
       </Touchable>
-      <StampGrid points={event.stampPoints} />
+      {phase !== 'upcoming' && <StampGrid points={event.stampPoints} />}
       {!!event.rewardTitle && <RewardLine title={event.rewardTitle} isEarned={isComplete} />}
       {phase === 'running' && !isComplete && (
         <ActionButton
