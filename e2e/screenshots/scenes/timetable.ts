@@ -24,6 +24,8 @@ export const scenes: Scene[] = [
   {
     name: 'timetable-offline',
     path,
+    // On a Wednesday no holiday is adjacent, so its timetable has not been stored.
+    railway: { time: '2027-01-13T14:07:00+09:00' },
     async act(phone) {
       await phone.setOffline(true);
       await phone.tap('Holiday');

@@ -47,7 +47,8 @@ export function LineStrip({ line, positions, riderStationId, isStale, onRefresh 
     if (hasOpenedRef.current) return;
     hasOpenedRef.current = true;
     const y = Math.max(0, nativeEvent.layout.y - height * OPENING_POSITION);
-    scrollRef.current?.scrollTo({ y, animated: false });
+    // The layout event can precede the mounting of the content, when the offset would clamp to 0.
+    requestAnimationFrame(() => scrollRef.current?.scrollTo({ y, animated: false }));
   }
 
   return (

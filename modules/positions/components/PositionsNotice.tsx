@@ -19,7 +19,7 @@ export function PositionsNotice({ response, age, stationId, lineId }: PositionsN
     onPress: () => router.push({ pathname: '/timetable', params: { stationId, lineId } }),
   };
   if (response.observedAt === null) {
-    const message = "This railway doesn't publish where its trains are.";
+    const message = "This railway doesn't publish them.";
     return (
       <Notice
         icon="information-circle-outline"

@@ -1,7 +1,6 @@
 import type { Line } from '@ekimae/contract/network';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Divider } from '@/components/Divider';
@@ -10,7 +9,6 @@ import { PillSelector } from '@/components/PillSelector';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { useDataAge } from '@/hooks/useDataAge';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
@@ -20,6 +18,7 @@ import { useRailway } from '@/modules/network/hooks/useRailway';
 import { useStationIdParam } from '@/modules/network/hooks/useStationIdParam';
 import { formatFreshness } from '@/modules/network/services/formatFreshness';
 import { DisruptionNotice } from '@/modules/trains/components/DisruptionNotice';
+import { PinnedControls } from '@/modules/trains/components/PinnedControls';
 import { useLineDisruption } from '@/modules/trains/hooks/useLineDisruption';
 import { usePreferredLineId } from '@/modules/trains/hooks/usePreferredLineId';
 
@@ -81,7 +80,7 @@ function LinePositions({ line, stationId }: { line: Line; stationId: string | un
       subtitle={(age && hasFeed && formatFreshness(age, utcOffsets)) || line.name}
       actions={actions}
     >
-      <View style={styles.selectors}>
+      <PinnedControls>
         {network.lines.length > 1 && (
           <PillSelector
             label="Line"
@@ -94,8 +93,8 @@ function LinePositions({ line, stationId }: { line: Line; stationId: string | un
           <PositionsNotice response={response} age={age} stationId={stationId} lineId={line.id} />
         )}
         <DisruptionNotice status={disruption} />
-      </View>
-      <Divider />
+      </PinnedControls>
+      {network.lines.length > 1 && <Divider />}
       {response ? (
         <LineStrip
           key={`${line.id} ${stationId}`}
@@ -130,12 +129,3 @@ function LinePositions({ line, stationId }: { line: Line; stationId: string | un
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  selectors: {
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-    gap: SPACING.sm,
-  },
-});

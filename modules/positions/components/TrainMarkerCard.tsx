@@ -17,12 +17,15 @@ interface TrainMarkerCardProps {
   riderStationId: string | undefined;
   lineColour: string;
   isStale: boolean;
+  /** Smaller type, so that the name of a train type is not broken in a narrow column. */
+  isCompact: boolean;
 }
 
 export function TrainMarkerCard({
   marker,
   riderStationId,
   lineColour,
+  isCompact,
   isStale,
 }: TrainMarkerCardProps) {
   const { colours, staleBoard } = useAppTheme();
@@ -35,6 +38,7 @@ export function TrainMarkerCard({
   const mutedColour = isStale ? staleBoard.text : colours.textMuted;
   const isTypeColourLegible =
     type && !isStale && getContrastRatio(type.colour, colours.card) >= MIN_TEXT_CONTRAST;
+  const titleVariant = isCompact ? 'micro' : 'caption';
   const captions = [
     trainType !== null && destination,
     headingStationId !== null && `Next: ${getStationName(railway, headingStationId)}`,
@@ -72,7 +76,7 @@ export function TrainMarkerCard({
             />
           </View>
           <AppText
-            variant="caption"
+            variant={titleVariant}
             weight="bold"
             colour={isTypeColourLegible ? type.colour : textColour}
             style={styles.shrinkable}
@@ -81,7 +85,11 @@ export function TrainMarkerCard({
           </AppText>
         </View>
         {delayMin > 0 && (
-          <AppText variant="caption" weight="bold" colour={isStale ? textColour : colours.danger}>
+          <AppText
+            variant={titleVariant}
+            weight="bold"
+            colour={isStale ? textColour : colours.danger}
+          >
             +{delayMin}
           </AppText>
         )}

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import {
   FlatList,
   type ListRenderItemInfo,
@@ -63,6 +63,19 @@ export function TimetableList({ trains, dayOffsetMs, hasCountdowns, footer }: Ti
   // Late in the evening the remaining rows alone are too short to scroll the next train to the top.
   const footerHeight = listHeight - (getOffset(rows.length) - getOffset(anchorIndex));
 
+  const scrollTopRef = useRef(getOffset(initialIndex));
+
+  function updateAnchorVisibility(): void {
+    const top = scrollTopRef.current;
+    setIsAnchorVisible(
+      getOffset(anchorIndex + 1) > top && getOffset(anchorIndex) < top + listHeight,
+    );
+  }
+
+  // The next train also leaves the screen without a scroll, as when the app resumes hours later.
+  const handleAnchorChange = useEffectEvent(updateAnchorVisibility);
+  useEffect(() => handleAnchorChange(), [anchorIndex]);
+
   function getPhase(index: number) {
     if (!isToday) return 'upcoming';
     if (index === nextIndex) return 'next';
@@ -114,10 +127,8 @@ export function TimetableList({ trains, dayOffsetMs, hasCountdowns, footer }: Ti
         onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => {
-          const top = nativeEvent.contentOffset.y;
-          setIsAnchorVisible(
-            getOffset(anchorIndex + 1) > top && getOffset(anchorIndex) < top + listHeight,
-          );
+          scrollTopRef.current = nativeEvent.contentOffset.y;
+          updateAnchorVisibility();
         }}
         ListFooterComponent={
           <View

@@ -96,6 +96,14 @@ test('a timetable that was seen once opens after a restart without a connection'
   expect(getRowLabels()[0]).toMatch(/^14:10 /);
 });
 
+test('it offers a way back to now when the app resumes hours later', async () => {
+  const app = await openTimetable();
+
+  await app.jumpTime(5 * 3_600_000);
+
+  expect(screen.getByRole('button', { name: 'Back to now' })).toBeOnTheScreen();
+});
+
 test('a suspended line shows no countdowns', async () => {
   const app = new TestApp();
   app.statuses = [createStatus({ state: 'suspended', cause: 'Typhoon' })];

@@ -1,24 +1,25 @@
 import type { Station, StationDirection } from '@ekimae/contract/network';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { PillSelector } from '@/components/PillSelector';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { StationScreen } from '@/modules/network/components/StationScreen';
 import { useRailway } from '@/modules/network/hooks/useRailway';
 import { useServiceDate } from '@/modules/network/hooks/useServiceDate';
 import { getStationLines } from '@/modules/network/services/railway';
 import { DisruptionNotice } from '@/modules/trains/components/DisruptionNotice';
+import { PinnedControls } from '@/modules/trains/components/PinnedControls';
 import { useLineDisruption } from '@/modules/trains/hooks/useLineDisruption';
 import { usePreferredLineId } from '@/modules/trains/hooks/usePreferredLineId';
 import { formatDate } from '@/utils/formatTime';
 
 import { DayTimetableView } from './DayTimetableView';
 import { type DayChoice, listDayChoices } from '../services/dayChoices';
+
+const UNBROKEN_DATE_PATTERN = 'EEE\u00A0d\u00A0MMM';
 
 export function TimetableScreen() {
   return (
@@ -55,7 +56,7 @@ function formatDayLabel(
   if (choiceCount > 2)
     return `${name}\n${day.date === today ? 'today' : formatDate(day.date, 'd MMM')}`;
   if (day.date === today) return `${name} · today`;
-  return isSelected ? `${name} · ${formatDate(day.date)}` : name;
+  return isSelected ? `${name} · ${formatDate(day.date, UNBROKEN_DATE_PATTERN)}` : name;
 }
 
 function StationTimetable({
@@ -90,7 +91,7 @@ function StationTimetable({
 
   return (
     <>
-      <View style={styles.selectors}>
+      <PinnedControls>
         {lines.length > 1 && (
           <PillSelector
             label="Line"
@@ -118,7 +119,7 @@ function StationTimetable({
           onSelect={setChosenDayName}
         />
         {dayChoice?.day.date === today && <DisruptionNotice status={disruption} />}
-      </View>
+      </PinnedControls>
       <DayTimetableView
         stationId={station.id}
         lineId={lineId}
@@ -135,7 +136,3 @@ function StationTimetable({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  selectors: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md, gap: SPACING.sm },
-});

@@ -66,6 +66,7 @@ export function StopRow({
     phase === 'passed' && 'passed',
   ];
 
+  const Container = onPress ? Touchable : View;
   const labelText = label && (
     <AppText
       variant="caption"
@@ -77,10 +78,9 @@ export function StopRow({
   );
 
   return (
-    <Touchable
-      role={onPress ? 'button' : 'listitem'}
+    <Container
+      accessible
       aria-label={sentence.filter(Boolean).join(', ')}
-      disabled={!onPress}
       onPress={onPress}
       style={[
         styles.row,
@@ -127,7 +127,7 @@ export function StopRow({
       </View>
       {!isLargeText && labelText}
       {accessory}
-    </Touchable>
+    </Container>
   );
 }
 

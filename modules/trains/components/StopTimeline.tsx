@@ -8,6 +8,7 @@ import { useRailway } from '@/modules/network/hooks/useRailway';
 
 import { StopRow } from './StopRow';
 import { listTimelineStops } from '../services/stopProgress';
+import { getTrackColour } from '../services/trackColour';
 
 interface StopTimelineProps {
   trip: Trip;
@@ -32,14 +33,15 @@ export function StopTimeline({
   renderAccessory,
   onPressStop,
 }: StopTimelineProps) {
-  const { colours } = useAppTheme();
+  const theme = useAppTheme();
+  const { colours } = theme;
   const lineColour = useRailway().linesById.get(trip.lineId)?.colour ?? colours.accent;
   const stops = listTimelineStops(trip, useNowMs(), arrivalIndex);
   const isGreyed = isStale || trip.state === 'cancelled';
-  const colour = isGreyed ? colours.outline : lineColour;
+  const colour = isGreyed ? colours.outline : getTrackColour(lineColour, theme);
 
   /** The colour of the track that leads to the stop at `index`; undefined beyond either end. */
-  const getTrackColour = (index: number) => {
+  const getSegmentColour = (index: number) => {
     if (index === 0 || index > arrivalIndex) return undefined;
     return stops[index]?.phase === 'upcoming' ? colour : colours.border;
   };
@@ -51,8 +53,8 @@ export function StopTimeline({
           key={item.index}
           item={item}
           colour={colour}
-          trackAbove={getTrackColour(item.index)}
-          trackBelow={getTrackColour(item.index + 1)}
+          trackAbove={getSegmentColour(item.index)}
+          trackBelow={getSegmentColour(item.index + 1)}
           isArrival={item.index === arrivalIndex}
           isHighlighted={item.index === highlightedIndex}
           isGreyed={isGreyed}

@@ -46,34 +46,38 @@ export function TrainSummaryCard({ trip, stationId, isStale, isSuspended }: Trai
 
   return (
     <Card accessible isFlush style={{ backgroundColor: board.background }}>
-      <View style={[styles.main, !isLargeText && styles.row]}>
-        <View style={[styles.texts, !isLargeText && styles.flexible]}>
-          <View style={styles.details}>
-            <TrainTypeBadge trainType={trip.trainType} isGreyed={isStale || isCancelled} />
-            <AppText variant="caption" colour={board.textMuted} style={styles.shrinkable}>
-              {details.filter(Boolean).join(' · ')}
-            </AppText>
-          </View>
-          <AppText variant="display" colour={board.text} style={isCancelled && styles.struck}>
+      <View style={styles.main}>
+        <View style={styles.details}>
+          <TrainTypeBadge trainType={trip.trainType} isGreyed={isStale || isCancelled} />
+          <AppText variant="caption" colour={board.textMuted} style={styles.shrinkable}>
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        <View style={!isLargeText && styles.row}>
+          <AppText
+            variant="display"
+            colour={board.text}
+            style={[!isLargeText && styles.flexible, isCancelled && styles.struck]}
+          >
             {trip.destination}
           </AppText>
-          {skippedStation && (
-            <AppText colour={board.textMuted}>{`Doesn't stop at ${skippedStation.name}`}</AppText>
-          )}
-          {riderStop && (
-            <AppText colour={riderStop.isCancelled ? board.danger : board.textMuted}>
-              {describeRiderStop(railway, riderStop, riderStop === stops.at(-1))}
+          {countdownMin !== null && (
+            <AppText
+              variant={countdownMin === 0 ? 'display' : 'hero'}
+              colour={board.highlight}
+              isTabular
+            >
+              {countdownMin === 0 ? 'Now' : countdownMin}
+              {countdownMin > 0 && <AppText colour={board.highlight}> min</AppText>}
             </AppText>
           )}
         </View>
-        {countdownMin !== null && (
-          <AppText
-            variant={countdownMin === 0 ? 'display' : 'hero'}
-            colour={board.highlight}
-            isTabular
-          >
-            {countdownMin === 0 ? 'Now' : countdownMin}
-            {countdownMin > 0 && <AppText colour={board.highlight}> min</AppText>}
+        {skippedStation && (
+          <AppText colour={board.textMuted}>{`Doesn't stop at ${skippedStation.name}`}</AppText>
+        )}
+        {riderStop && (
+          <AppText colour={riderStop.isCancelled ? board.danger : board.textMuted}>
+            {describeRiderStop(railway, riderStop, riderStop === stops.at(-1))}
           </AppText>
         )}
       </View>
@@ -95,12 +99,11 @@ export function TrainSummaryCard({ trip, stationId, isStale, isSuspended }: Trai
 }
 
 const styles = StyleSheet.create({
-  main: { padding: SPACING.lg, gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { padding: SPACING.lg, gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   flexible: { flex: 1 },
   shrinkable: { flexShrink: 1 },
-  texts: { gap: SPACING.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   struck: { textDecorationLine: 'line-through' },
-  progress: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
+  progress: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
