@@ -16,10 +16,7 @@ jest.mock('expo-keep-awake', () => ({
       return () => void (mockWakeLockCount -= 1);
     }, []),
 }));
-jest.mock('expo-crypto', () => ({
-  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
-  getRandomBytes: (byteCount: number) => new Uint8Array(byteCount),
-}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const STOPS = [
   { stationId: 'shiomi', arrival: 0, departure: 60 },
@@ -160,7 +157,7 @@ test("the server's message warns the rider while no screen is running", async ()
   await startAlert();
   await boardTrain();
   const alertId = useAlertStore.getState().alert?.id;
-  await app.kill();
+  app.kill();
   await app.jumpTime(620_000);
 
   await handleAlertMessage(app.services, { alertId, progress: getJourneyProgress(getTrip(), 2) });

@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { useTimeSelector } from '@/hooks/useNow';
 import { getMinutesUntil } from '@/utils/formatTime';
 
@@ -12,12 +15,24 @@ function describeStatus({ state, journey }: AlightAlert, nowMs: number): string 
   return `${label} · ${minuteCount > 0 ? `arrives in ${minuteCount} min` : 'due now'}`;
 }
 
-/** Renders nothing while no alert is active. */
-export function ActiveAlertBanner() {
-  const alert = useActiveAlert();
-  const status = useTimeSelector((nowMs) => alert && describeStatus(alert, nowMs));
-  if (!alert || !status) return null;
+export function ActiveAlertLink({ alert }: { alert: AlightAlert }) {
+  const status = useTimeSelector((nowMs) => describeStatus(alert, nowMs));
   return (
     <AlertLinkCard title={`Alert for ${alert.destinationName}`} subtitle={status} href="/alert" />
   );
 }
+
+/** For the top of Home. Renders nothing while no alert is active. */
+export function ActiveAlertBanner() {
+  const alert = useActiveAlert();
+  if (!alert) return null;
+  return (
+    <View style={styles.banner}>
+      <ActiveAlertLink alert={alert} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.md },
+});

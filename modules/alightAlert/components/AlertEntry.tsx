@@ -8,7 +8,7 @@ import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { useRailway } from '@/modules/network/hooks/useRailway';
 
-import { ActiveAlertBanner } from './ActiveAlertBanner';
+import { ActiveAlertLink } from './ActiveAlertBanner';
 import { AlertLinkCard } from './AlertLinkCard';
 import { UNSUPPORTED_TEXT } from '../services/alertWording';
 import { createBeaconTrainsQuery } from '../services/createBeaconTrainsQuery';
@@ -29,7 +29,7 @@ export function AlertEntry({ lineIds, stationId, tripId }: AlertEntryProps) {
   const activeAlert = useActiveAlert();
   const lineId = lineIds.find((id) => linesById.get(id)?.alightAlertSupported);
   if (lineId === undefined) return <UnsupportedNote />;
-  if (activeAlert) return <ActiveAlertBanner />;
+  if (activeAlert) return <ActiveAlertLink alert={activeAlert} />;
   if (tripId) return <TripAlertEntry lineId={lineId} tripId={tripId} />;
   return <SetupLink params={{ lineId, stationId }} />;
 }

@@ -29,6 +29,7 @@ export function AlertRunner() {
     dispatch({ type: 'resumed' });
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') dispatch({ type: 'resumed' });
+      if (state === 'background') dispatch({ type: 'suspended' });
     });
     return () => subscription.remove();
   }, [dispatch]);

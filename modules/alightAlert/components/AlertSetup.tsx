@@ -59,8 +59,7 @@ export function AlertSetup({ line, initialStationId, tripId }: AlertSetupProps) 
           <View style={styles.introductionText}>
             <AppText variant="heading">Rest until your stop</AppText>
             <AppText variant="caption" isMuted>
-              On selected limited expresses, your phone vibrates as the train leaves the stop before
-              yours.
+              Your phone vibrates one stop ahead, on selected limited expresses.
             </AppText>
           </View>
         </Card>

@@ -10,7 +10,7 @@ import type { AlightAlert } from '../validation/alertSchema';
 const STEPS = [
   { state: 'waiting', label: 'Waiting' },
   { state: 'onBoard', label: 'On board' },
-  { state: 'approaching', label: 'Approaching' },
+  { state: 'approaching', label: 'Approaching', minWidth: 86 },
   { state: 'done', label: 'Done' },
 ];
 
@@ -22,17 +22,19 @@ export function AlertSteps({ state }: Pick<AlightAlert, 'state'>) {
   return (
     <View accessible role="status" aria-label={summary} aria-live="polite" style={styles.steps}>
       <View style={styles.row}>
-        {STEPS.map(({ label }, index) => {
+        {STEPS.map(({ label, minWidth }, index) => {
           const isCurrent = index === currentIndex;
           const backgroundColor = index <= currentIndex ? colours.accent : colours.border;
           return (
-            <View key={label} style={styles.step}>
+            <View key={label} style={[styles.step, { minWidth }]}>
               <View style={[styles.bar, { backgroundColor }]} />
               {!isLargeText && (
                 <AppText
                   variant="caption"
                   weight={isCurrent ? 'bold' : 'medium'}
                   isMuted={!isCurrent}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                 >
                   {label}
                 </AppText>
@@ -49,6 +51,6 @@ export function AlertSteps({ state }: Pick<AlightAlert, 'state'>) {
 const styles = StyleSheet.create({
   steps: { gap: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.xs },
-  step: { flexGrow: 1, gap: SPACING.xs },
+  step: { flex: 1, gap: SPACING.xs },
   bar: { height: 5, borderRadius: 3 },
 });

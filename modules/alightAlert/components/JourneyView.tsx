@@ -39,7 +39,8 @@ export function JourneyView({ alert, journey }: { alert: AlightAlert; journey: J
       {age && <DataAgeNotice age={age} />}
       <Card isFlush style={styles.timeline}>
         <StopTimeline
-          trip={trip}
+          // Without a recent position, the timeline follows the expected times.
+          trip={isStale ? { ...trip, position: null } : trip}
           firstIndex={Math.max(reachedStopCount - MAX_PASSED_STOP_COUNT, 0)}
           arrivalIndex={destinationStopIndex}
           isStale={isStale}
@@ -52,5 +53,5 @@ export function JourneyView({ alert, journey }: { alert: AlightAlert; journey: J
 }
 
 const styles = StyleSheet.create({
-  timeline: { padding: SPACING.sm },
+  timeline: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

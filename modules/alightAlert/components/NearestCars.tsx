@@ -11,13 +11,22 @@ import type { Journey } from '../validation/alertSchema';
 export function NearestCars({ journey: { trip, destinationStopIndex } }: { journey: Journey }) {
   const { stationId = '', platform = null } = trip.stops[destinationStopIndex] ?? {};
   const cars = useBoardingCars(stationId, platform);
-  if (!cars) return null;
+  // A platform can be longer than the train.
+  const isOnTrain = (car: number) => car <= (trip.cars ?? Infinity);
+  const trainCars = {
+    lift: cars?.lift.filter(isOnTrain) ?? [],
+    escalator: cars?.escalator.filter(isOnTrain) ?? [],
+    stairs: cars?.stairs.filter(isOnTrain) ?? [],
+  };
+  const description =
+    describeBoardingCars(trainCars, ['lift', 'escalator']) || describeBoardingCars(trainCars);
+  if (!description) return null;
   return (
     <Card isFlush>
       <ListRow
         icon="exit-outline"
         title={`Way out from platform ${platform}`}
-        subtitle={describeBoardingCars(cars)}
+        subtitle={description}
         onPress={() =>
           router.push({ pathname: '/stations/[stationId]/layout', params: { stationId, platform } })
         }

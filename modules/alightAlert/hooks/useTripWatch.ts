@@ -39,6 +39,7 @@ export function useTripWatch(): void {
     networkMode: 'online',
     retry: (_failureCount, error) => error instanceof ApiError && error.isTransient,
     scope: { id: 'alertWatch' },
+    onError: (error) => services.crashReporter.recordError(error, 'Updating the alert watch'),
   });
 
   useEffect(() => {

@@ -22,6 +22,7 @@ export type AlertEvent =
   | { type: 'messageReceived'; alertId: string; progress: JourneyProgress }
   | { type: 'bluetoothChanged'; status: BluetoothStatus }
   | { type: 'clockTicked' }
+  | { type: 'suspended' }
   // A force stop drops scheduled notifications, and the exact-alarm setting applies only to new
   // ones, so this event schedules them again.
   | { type: 'resumed' }
@@ -62,6 +63,7 @@ function createAlert(request: AlertRequest, nowMs: number): AlightAlert {
     lastBeaconAt: null,
     trains: null,
     contactsByVehicleId: {},
+    suspendedAtMs: null,
     wrongTrains: [],
     journey: null,
     warning: null,
@@ -78,6 +80,10 @@ function reduceWaitingAlert(alert: AlightAlert, event: AlertEvent, nowMs: number
       return event.lineId === alert.lineId ? { ...alert, trains: event.trains } : alert;
     case 'beaconHeard':
       return applyBeacon(alert, event.beaconId, nowMs);
+    case 'suspended':
+      return { ...alert, suspendedAtMs: nowMs };
+    case 'resumed':
+      return { ...alert, suspendedAtMs: null };
     case 'bluetoothChanged':
       return event.status === 'ready'
         ? alert

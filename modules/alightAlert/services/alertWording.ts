@@ -64,6 +64,13 @@ export function describeWarning(
   return notices[warning];
 }
 
+export function describeSuspension(destinationName: string): NoticeText {
+  return {
+    title: "Open Ekimae once you're on board",
+    body: `Your alert for ${destinationName} needs 20 seconds to find your train.`,
+  };
+}
+
 export function describeEstimate(destinationName: string): NoticeText {
   return {
     title: `${destinationName} should be the next stop`,

@@ -191,6 +191,25 @@ describe('the waiting timeout', () => {
   });
 });
 
+describe('leaving the app while waiting', () => {
+  beforeEach(async () => {
+    await replay.start('D', [TRAIN]);
+    await replay.send({ type: 'suspended' });
+  });
+
+  test('asks the rider to open it on board after a minute', () => {
+    replay.advanceTo(60);
+
+    expect(replay.notifier.shown).toMatchObject([{ title: "Open Ekimae once you're on board" }]);
+  });
+
+  test('gives no notice when the rider returns sooner', async () => {
+    await replay.send({ type: 'resumed' }, 30);
+
+    expect(replay.scheduledSeconds).toEqual({ timeout: 1800 });
+  });
+});
+
 describe('Bluetooth while waiting', () => {
   test.each([
     ['poweredOff', 'Bluetooth was turned off'],

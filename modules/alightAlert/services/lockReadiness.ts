@@ -1,4 +1,4 @@
-import { getEstimateId } from './notificationPlan';
+import { getNotificationId } from './notificationPlan';
 import type { StoredAlert } from '../validation/alertSchema';
 
 /** `ready`, or the reason why the rider might not be warned with the phone locked. */
@@ -24,7 +24,7 @@ export function getLockReadiness(
   if (!canNotify) return 'notificationsOff';
   if (!alert?.journey) return 'notBoarded';
   if (alert.state === 'onBoard') {
-    const estimateDueAtMs = ledger[getEstimateId(alert)];
+    const estimateDueAtMs = ledger[getNotificationId(alert, 'estimate')];
     if (estimateDueAtMs === undefined) return 'notScheduled';
     if (estimateDueAtMs <= nowMs) return 'estimateDelivered';
   }

@@ -4,6 +4,7 @@ import {
   describeEstimate,
   describeFailure,
   describeReminder,
+  describeSuspension,
   describeWarning,
   describeWrongTrain,
   type NoticeText,
@@ -16,9 +17,10 @@ const REMINDER_LEAD_MS = 2 * millisecondsInMinute;
 const MIN_FINAL_LEG_FOR_REMINDER_MS = 5 * millisecondsInMinute;
 /** A delivered estimate is scheduled again only if a new delay puts it at least this far ahead. */
 const MIN_RESCHEDULE_LEAD_MS = 3 * millisecondsInMinute;
+const SUSPENSION_NOTICE_DELAY_MS = millisecondsInMinute;
 const IMMEDIATELY = 0;
 
-export interface PlannedNotification extends NoticeText {
+interface PlannedNotification extends NoticeText {
   id: string;
   dueAtMs: number;
 }
@@ -26,49 +28,71 @@ export interface PlannedNotification extends NoticeText {
 export type NotificationCommand =
   { type: 'show' | 'schedule'; notification: PlannedNotification } | { type: 'cancel'; id: string };
 
-export function getEstimateId(alert: AlightAlert): string {
-  return `${alert.id}/estimate`;
+type PlanEntry = [kind: string, dueAtMs: number, text: NoticeText];
+
+export function getNotificationId(alert: AlightAlert, kind: string): string {
+  return `${alert.id}/${kind}`;
 }
 
 /** Every notification that the alert's state calls for, whether or not it has been delivered. */
-export function planNotifications(alert: AlightAlert | null): PlannedNotification[] {
-  if (!alert || alert.state === 'cancelled') return [];
-  const { id, state, destinationName, journey, failure, warning, wrongTrains } = alert;
-  const plan: PlannedNotification[] = [];
-  const add = (name: string, dueAtMs: number, notice: NoticeText) =>
-    plan.push({ id: `${id}/${name}`, dueAtMs, ...notice });
+function planNotifications(alert: AlightAlert | null): PlannedNotification[] {
+  if (!alert) return [];
+  return listPlanEntries(alert).map(([kind, dueAtMs, text]) => ({
+    id: getNotificationId(alert, kind),
+    dueAtMs,
+    ...text,
+  }));
+}
 
-  if (state === 'waiting' || failure === 'timeout') {
-    add('timeout', getWaitingDeadlineMs(alert), describeFailure('timeout', destinationName));
-  } else if (failure) {
-    add('failure', IMMEDIATELY, describeFailure(failure, destinationName));
-  } else if (warning) {
-    add('warning', IMMEDIATELY, describeWarning(warning, destinationName));
+function listPlanEntries(alert: AlightAlert): PlanEntry[] {
+  const { state, destinationName, journey, failure, warning } = alert;
+  if (state === 'cancelled') return [];
+  if (state === 'waiting') return listWaitingEntries(alert);
+  // This notice was scheduled while waiting. Keeping its id prevents a second one.
+  if (failure === 'timeout') return [getTimeoutEntry(alert)];
+  if (failure) return [['failure', IMMEDIATELY, describeFailure(failure, destinationName)]];
+
+  const entries: PlanEntry[] = [];
+  if (warning) entries.push(['warning', IMMEDIATELY, describeWarning(warning, destinationName)]);
+  if (journey && state !== 'done') entries.push(...listJourneyEntries(alert, journey));
+  return entries;
+}
+
+function getTimeoutEntry(alert: AlightAlert): PlanEntry {
+  return [
+    'timeout',
+    getWaitingDeadlineMs(alert),
+    describeFailure('timeout', alert.destinationName),
+  ];
+}
+
+function listWaitingEntries(alert: AlightAlert): PlanEntry[] {
+  const { destinationName, wrongTrains, suspendedAtMs } = alert;
+  const entries = wrongTrains.map((train): PlanEntry => [
+    `wrong-train/${train.tripId}`,
+    IMMEDIATELY,
+    describeWrongTrain(train, destinationName),
+  ]);
+  if (suspendedAtMs !== null) {
+    const dueAtMs = suspendedAtMs + SUSPENSION_NOTICE_DELAY_MS;
+    entries.push(['suspension', dueAtMs, describeSuspension(destinationName)]);
   }
-  for (const wrongTrain of state === 'waiting' ? wrongTrains : []) {
-    const notice = describeWrongTrain(wrongTrain, destinationName);
-    add(`wrong-train/${wrongTrain.tripId}`, IMMEDIATELY, notice);
-  }
-  if (journey && (state === 'onBoard' || state === 'approaching')) {
-    plan.push(...planJourneyNotifications(alert, journey));
-  }
-  return plan;
+  return [...entries, getTimeoutEntry(alert)];
 }
 
 /** These are scheduled with the system, so they fire while no code of ours can run. */
-function planJourneyNotifications(alert: AlightAlert, { progress }: Journey) {
+function listJourneyEntries({ state, destinationName }: AlightAlert, { progress }: Journey) {
   const departureAtMs = Date.parse(progress.previousDepartureAt);
   const arrivalAtMs = Date.parse(progress.arrivalAt);
-  const plan: PlannedNotification[] = [];
-  if (alert.state === 'onBoard') {
+  const entries: PlanEntry[] = [];
+  if (state === 'onBoard') {
     const dueAtMs = Math.min(departureAtMs, arrivalAtMs - MIN_ESTIMATE_LEAD_MS);
-    plan.push({ id: getEstimateId(alert), dueAtMs, ...describeEstimate(alert.destinationName) });
+    entries.push(['estimate', dueAtMs, describeEstimate(destinationName)]);
   }
   if (arrivalAtMs - departureAtMs > MIN_FINAL_LEG_FOR_REMINDER_MS) {
-    const dueAtMs = arrivalAtMs - REMINDER_LEAD_MS;
-    plan.push({ id: `${alert.id}/reminder`, dueAtMs, ...describeReminder(alert.destinationName) });
+    entries.push(['reminder', arrivalAtMs - REMINDER_LEAD_MS, describeReminder(destinationName)]);
   }
-  return plan;
+  return entries;
 }
 
 /**

@@ -44,6 +44,8 @@ const alightAlertSchema = z.object({
   /** The last beacon-to-trip mapping, kept while waiting so that boarding needs no connection. */
   trains: z.array(beaconTrainSchema).nullable(),
   contactsByVehicleId: z.record(z.string(), contactSchema),
+  /** When the app went to the background while waiting, where it cannot hear beacons. */
+  suspendedAtMs: z.number().nullable(),
   wrongTrains: z.array(wrongTrainSchema),
   journey: journeySchema.nullable(),
   /** The position that warned the rider: the first one reported after the previous stop. */
