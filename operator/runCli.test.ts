@@ -111,7 +111,7 @@ describe('import-timetable', () => {
       '--dry-run',
     );
 
-    expect(stdout).toContain('Line L1 [L1]: 1 trips (was 2)\nRemoved station: Station C [C]');
+    expect(stdout).toContain('Line L1 [L1], trips: 1 (was 2)\nRemoved station: Station C [C]');
   });
 
   test('with --allow-expired imports an expired feed and warns', async () => {
@@ -134,6 +134,14 @@ describe('import-timetable', () => {
 
     expect(result).toMatchObject(toFailure('absent.zip does not exist.'));
   });
+});
+
+test('any command warns when the timetable is about to run out', async () => {
+  await importFeed(server, { endDate: '20270120' });
+
+  const { stderr } = await runTestCli(server, ['set-status', 'L1', 'normal']);
+
+  expect(stderr).toContain('Warning: The timetable runs out on 2027-01-20.');
 });
 
 test('activate-release lists the reactivated release as active', async () => {

@@ -6,7 +6,7 @@ import { addBusCommands } from './commands/bus';
 import { addContentCommands } from './commands/content';
 import { addRealtimeCommands } from './commands/realtime';
 import { addStatusCommands } from './commands/status';
-import { addTimetableCommands } from './commands/timetable';
+import { addTimetableCommands, fetchCoverageWarnings } from './commands/timetable';
 import { createOperatorClient } from './operatorClient';
 import { type Output, showProgress } from './progress';
 import { type Environment, readSettings, SETTINGS_HELP } from './settings';
@@ -31,9 +31,13 @@ export async function runCli(
   { environment, stdout, stderr }: CliHost,
 ): Promise<number> {
   let client: Promise<AxiosInstance> | undefined;
+  const printedLines = new Set<string>();
   const context: CliContext = {
     getClient: async () => (client ??= createOperatorClient(readSettings(environment))),
-    print: (line) => stdout.write(`${line}\n`),
+    print(line) {
+      printedLines.add(line);
+      stdout.write(`${line}\n`);
+    },
     showProgress: (label, task) => showProgress(stderr, label, task),
   };
   const program = new Command('operator')
@@ -49,6 +53,10 @@ export async function runCli(
 
   try {
     await program.parseAsync(args, { from: 'user' });
+    // Staff may not touch the timetable for months, so every command reminds them of its end.
+    for (const warning of client ? await fetchCoverageWarnings(await client) : []) {
+      if (!printedLines.has(warning)) stderr.write(`${warning}\n`);
+    }
     return 0;
   } catch (error) {
     // Commander has already printed its own errors.

@@ -5,10 +5,13 @@ import {
   MAX_YAML_BYTES,
   type ReleaseList,
 } from '@ekimae/contract/releases';
+import type { AxiosInstance } from 'axios';
 import type { Command } from 'commander';
 
 import type { CliContext } from '../CliContext';
 import { readInputFile } from '../readInputFile';
+
+const WARNING_TIMEOUT_MS = 5000;
 
 interface ImportOptions {
   network?: string;
@@ -67,6 +70,15 @@ export function addTimetableCommands(program: Command, context: CliContext): voi
     );
 }
 
+/** Never rejects: it follows a command that has already succeeded. */
+export function fetchCoverageWarnings(client: AxiosInstance): Promise<string[]> {
+  return client.get<ReleaseList>('/v1/releases', { timeout: WARNING_TIMEOUT_MS }).then(
+    ({ data }) => formatWarnings(data.warnings),
+    (error: Error) =>
+      formatWarnings([`The timetable's end date was not checked. ${error.message}`]),
+  );
+}
+
 function formatImportReport(report: ImportReport): string[] {
   const { release, state, dryRun } = report;
   const timing = state === 'scheduled' ? `from 02:00 on ${release.startDate}` : 'now';
@@ -75,7 +87,7 @@ function formatImportReport(report: ImportReport): string[] {
     `Stations: ${release.stationCount}, lines: ${release.lineCount}, trips: ${release.tripCount}`,
     ...report.lines.map(({ id, name, tripCount, previousTripCount }) => {
       const change = previousTripCount === null ? '' : ` (was ${previousTripCount})`;
-      return `  ${name} [${id}]: ${tripCount} trips${change}`;
+      return `  ${name} [${id}], trips: ${tripCount}${change}`;
     }),
     ...report.addedStations.map(({ id, name }) => `Added station: ${name} [${id}]`),
     ...report.removedStations.map(({ id, name }) => `Removed station: ${name} [${id}]`),

@@ -34,6 +34,13 @@ export class FeedRow {
     throw this.createError(column, 'must not be empty');
   }
 
+  /** Text that riders see, on one line and without control characters. */
+  getDisplayText(column: string): string {
+    return this.getText(column)
+      .replace(/\s*\p{Cc}[\s\p{Cc}]*/gu, ' ')
+      .trim();
+  }
+
   /** A required id that `existing` does not have yet. */
   getUniqueId(column: string, existing: { has(id: string): boolean }): string {
     const id = this.getRequiredText(column);

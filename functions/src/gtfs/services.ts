@@ -47,9 +47,18 @@ export async function readServices(feed: Feed): Promise<Map<string, Service>> {
   return services;
 }
 
-export function isServiceRunning({ weekly, exceptions }: Service, date: string): boolean {
+/** Pass `dayOfWeek` when testing many services against one date. */
+export function isServiceRunning(
+  { weekly, exceptions }: Service,
+  date: string,
+  dayOfWeek = getDayOfWeek(date),
+): boolean {
   const exception = exceptions[date];
   if (exception !== undefined) return exception;
   if (!weekly || date < weekly.startDate || date > weekly.endDate) return false;
-  return weekly.days[getDayOfWeek(date)] === true;
+  return weekly.days[dayOfWeek] === true;
+}
+
+export function listAddedDates({ exceptions }: Service): string[] {
+  return Object.keys(exceptions).filter((date) => exceptions[date]);
 }

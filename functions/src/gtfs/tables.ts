@@ -66,11 +66,13 @@ export async function readStops(feed: Feed): Promise<Map<string, FeedStop>> {
     const locationType = row.getChoice('location_type', [0, 1, 2, 3, 4], 0);
     if (locationType > STATION_LOCATION_TYPE) return;
     const id = row.getUniqueId('stop_id', stops);
+    const name = row.getDisplayText('stop_name');
+    if (!name) throw row.createError('stop_name', 'must not be empty');
     const parentId = (locationType === 0 && row.getText('parent_station')) || null;
     if (parentId) parentReferences.push({ rowNumber: row.rowNumber, value: parentId });
     stops.set(id, {
       id,
-      name: row.getRequiredText('stop_name'),
+      name,
       code: row.getText('stop_code'),
       lat: row.getCoordinate('stop_lat', 90),
       lon: row.getCoordinate('stop_lon', 180),
@@ -93,8 +95,8 @@ export async function readRoutes(feed: Feed): Promise<Map<string, FeedRoute>> {
     const id = row.getUniqueId('route_id', routes);
     routes.set(id, {
       id,
-      shortName: row.getText('route_short_name'),
-      longName: row.getText('route_long_name'),
+      shortName: row.getDisplayText('route_short_name'),
+      longName: row.getDisplayText('route_long_name'),
       colour: getRouteColour(row),
       type: row.getInteger('route_type'),
     });

@@ -123,8 +123,10 @@ export class ReleaseStore {
   }
 }
 
+/** Releases in another format count as absent, so that they cannot block the import that replaces them. */
 function toCatalog(snapshot: DocumentSnapshot): Catalog {
-  return (snapshot.data() as Catalog | undefined) ?? EMPTY_CATALOG;
+  const catalog = snapshot.data() as Catalog | undefined;
+  return catalog?.version === EMPTY_CATALOG.version ? catalog : EMPTY_CATALOG;
 }
 
 function isNonEmpty<Item>(items: Item[]): items is [Item, ...Item[]] {

@@ -1,11 +1,11 @@
 import type { ReleaseList, ReleaseState, ReleaseSummary } from '@ekimae/contract/releases';
 import { countDaysBetween, shiftDate } from '@ekimae/contract/serviceTime';
 
+import { RELEASE_FORMAT_VERSION } from './releaseData';
 import { addTimelineEntry, findEntryForDate, type TimelineEntry } from './timeline';
 import { getServiceDateInZone } from '../gtfs/timeZone';
 import { HttpError } from '../http/HttpError';
 
-const CATALOG_VERSION = 1;
 /** Kept in addition to the releases on the timeline and those that have just left it. */
 const MAX_OLDER_RELEASE_COUNT = 3;
 const MAX_SCHEDULED_RELEASE_COUNT = 3;
@@ -24,7 +24,11 @@ export interface Catalog {
   timeline: TimelineEntry[];
 }
 
-export const EMPTY_CATALOG: Catalog = { version: CATALOG_VERSION, releases: [], timeline: [] };
+export const EMPTY_CATALOG: Catalog = {
+  version: RELEASE_FORMAT_VERSION,
+  releases: [],
+  timeline: [],
+};
 
 export function getStoredRelease(catalog: Catalog, releaseId: string): StoredRelease {
   const release = catalog.releases.find(({ summary }) => summary.id === releaseId);

@@ -43,6 +43,7 @@ test.each([
   ['colour: #1a73e8\nid: A', { colour: '#1A73E8', id: 'A' }],
   ['colour: 001100', { colour: '#001100' }],
   ['\uFEFFid: A\r\ncount: 2\r\n', { id: 'A', count: 2 }],
+  ['id:\u00A0A\rcount: 2', { id: 'A', count: 2 }],
   ['# only a comment', {}],
   ['items: [&a { name: A }, { <<: *a }]', { items: [{ name: 'A' }, { name: 'A' }] }],
 ])('reads %j', (text, expected) => {
@@ -64,7 +65,12 @@ test('lists every problem with its line and value', () => {
 
 test.each([
   ['a repeated key', 'id: A\nid: B', 'line 2: Map keys must be unique'],
-  ['a tab as indentation', 'items:\n\t- name: A', 'line 2: Tabs are not allowed'],
+  ['a tab as indentation', 'items:\n\t- name: A', 'line 2: Indent with spaces'],
+  [
+    'a full-width space as indentation',
+    'items:\n  - name: A\n\u3000time: 7:00',
+    'line 3: Indent with spaces',
+  ],
   ['undecodable bytes', 'count: 1\nid: \uFFFD', 'line 2: Not UTF-8'],
   ['an unquoted leading wildcard', 'count: 1\nid: *K', 'line 2: *K refers to no anchor'],
   ['too many bytes', '#'.repeat(MAX_YAML_BYTES + 1), `the limit is ${MAX_YAML_BYTES}`],

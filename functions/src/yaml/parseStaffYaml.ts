@@ -27,14 +27,16 @@ export interface StaffYaml<Value> {
  */
 export function parseStaffYaml<Schema extends z.ZodType>(
   fileName: string,
-  text: string,
+  fileText: string,
   schema: Schema,
 ): StaffYaml<z.output<Schema>> {
-  const byteCount = Buffer.byteLength(text);
+  const byteCount = Buffer.byteLength(fileText);
   if (byteCount > MAX_YAML_BYTES) {
     const message = `${fileName} has ${byteCount} bytes; the limit is ${MAX_YAML_BYTES}.`;
     throw new HttpError(413, 'payload_too_large', message);
   }
+  // Text pasted from a web page has no-break spaces, which YAML does not treat as spaces.
+  const text = fileText.replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
   const lineCounter = new LineCounter();
   const document = parseDocument(text, {
     schema: 'failsafe',
@@ -60,11 +62,7 @@ export function parseStaffYaml<Schema extends z.ZodType>(
     return { offset: findOffset(document, path), message: prefix + message };
   }
 
-  const undecodedOffset = text.search(/[\0\uFFFD]/);
-  if (undecodedOffset >= 0) {
-    throw createError([{ offset: undecodedOffset, message: 'Not UTF-8. Save the file as UTF-8.' }]);
-  }
-  const syntaxProblems = listSyntaxProblems(document);
+  const syntaxProblems = listSyntaxProblems(text, document);
   if (syntaxProblems.length > 0) throw createError(syntaxProblems);
   const result = schema.safeParse(toPlainValue(fileName, document), { reportInput: true });
   if (!result.success)
@@ -77,7 +75,18 @@ export function parseStaffYaml<Schema extends z.ZodType>(
   };
 }
 
-function listSyntaxProblems(document: Document): { offset: number; message: string }[] {
+function listSyntaxProblems(text: string, document: Document) {
+  const undecodedOffset = text.search(/[\0\uFFFD]/);
+  if (undecodedOffset >= 0) {
+    return [{ offset: undecodedOffset, message: 'Not UTF-8. Save the file as UTF-8.' }];
+  }
+  // The parser reports a key or item with such indentation on another line, or misreads it.
+  const indentOffset = text.search(/^ *[\t\u3000][\t\u3000 ]*(- |\w+:)/m);
+  if (indentOffset >= 0) {
+    return [
+      { offset: indentOffset, message: 'Indent with spaces, not tabs or full-width spaces.' },
+    ];
+  }
   const problems = document.errors.map(({ pos, message }) => ({ offset: pos[0], message }));
   const anchors = new Set<string | undefined>();
   visit(document, {

@@ -21,7 +21,7 @@ import { isAlightAlertEnabled, type LinePlan, planLines, toLines, toStations } f
 import { type NetworkFile, parseNetworkFile } from './networkFile';
 import { findNetworkFileProblems } from './networkFileChecks';
 import { buildPatterns } from './patterns';
-import { type FeedTrip, readRailTrips } from './railTrips';
+import { type FeedTrip, isRailRoute, readRailTrips } from './railTrips';
 import { applyStationSettings, buildStations, listServedStops } from './stations';
 import { createTripClassifier, listTrainTypes } from './trainTypes';
 import { buildTripTable } from './tripTable';
@@ -118,13 +118,15 @@ async function readTables(zip: Buffer, warnings: string[]) {
     frequencies: await readFrequencies(feed),
     getTranslations: await readStopNameTranslations(feed),
   };
-  const trips = await readRailTrips(feed, tables, warnings);
-  if (trips.length === 0) {
-    const routeTypes = [...new Set([...tables.routes.values()].map((route) => route.type))];
+  const routes = [...tables.routes.values()];
+  if (!routes.some(isRailRoute)) {
+    const routeTypes = [...new Set(routes.map((route) => route.type))].join(', ') || 'none';
     throw createFeedError(
-      `The feed has no rail trips with stop times. The route_type values in routes.txt are: ${routeTypes.join(', ') || 'none'}.`,
+      `routes.txt has no rail route. Its route_type values are: ${routeTypes}.`,
     );
   }
+  const trips = await readRailTrips(feed, tables, warnings);
+  if (trips.length === 0) throw createFeedError('stop_times.txt has no times for any rail trip.');
   return { ...tables, trips };
 }
 

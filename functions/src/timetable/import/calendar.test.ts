@@ -92,6 +92,16 @@ describe('the range of dates', () => {
     expect(getRange(imported)).toEqual(['2027-01-01', '2027-01-31']);
   });
 
+  test('ignores the other years of a service that runs on holidays only', async () => {
+    const trips = [...TRIPS, { ...TRIPS[0], id: 'holiday', serviceId: 'holiday' }];
+
+    const imported = await importWithExceptions(['holiday,20260101,1', 'holiday,20270111,1'], {
+      trips,
+    });
+
+    expect(getRange(imported)).toEqual(['2027-01-01', '2027-01-31']);
+  });
+
   test('includes added dates that adjoin the calendar', async () => {
     const imported = await importWithExceptions(['weekend,20261231,1', 'weekday,20270201,1']);
 

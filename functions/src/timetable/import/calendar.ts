@@ -1,18 +1,12 @@
-import {
-  countDaysBetween,
-  getDayOfWeek,
-  isWeekendDate,
-  shiftDate,
-} from '@ekimae/contract/serviceTime';
+import { getDayOfWeek, isWeekendDate, shiftDate } from '@ekimae/contract/serviceTime';
 import type { DayType } from '@ekimae/contract/timetable';
 
+import { findDateRange } from './dateRange';
 import { getOrInsert } from '../../collections';
-import { createFeedError, createFeedLimitError } from '../../gtfs/feedError';
-import { isServiceRunning, type Service } from '../../gtfs/services';
+import { createFeedLimitError } from '../../gtfs/feedError';
+import { isServiceRunning, listAddedDates, type Service } from '../../gtfs/services';
 import type { ReleaseCalendar, Schedule } from '../releaseData';
 
-/** Open-ended calendars, such as 2000 to 2099, are cut to this many days on each side of today. */
-const HORIZON_DAY_COUNT = 5 * 366;
 const MAX_SERVICE_COUNT = 20_000;
 
 export interface CalendarResult {
@@ -30,7 +24,7 @@ export function buildCalendar(
   if (services.length > MAX_SERVICE_COUNT) {
     throw createFeedLimitError(`Rail trips use ${services.length} services`, MAX_SERVICE_COUNT);
   }
-  const { firstDate, lastDate } = findDateRange(services, today);
+  const { firstDate, lastDate } = findDateRange(tripCountsByService, today);
   const weekendScores = services.map(
     (service) => classifyService(service) * tripCountsByService.get(service)!,
   );
@@ -42,9 +36,10 @@ export function buildCalendar(
 
   for (let date = firstDate; date <= lastDate; date = shiftDate(date, 1)) {
     const serviceMask = new Uint8Array(services.length);
+    const dayOfWeek = getDayOfWeek(date);
     let weekendScore = 0;
     services.forEach((service, index) => {
-      if (!isServiceRunning(service, date)) return;
+      if (!isServiceRunning(service, date, dayOfWeek)) return;
       serviceMask[index] = 1;
       usage[index]!.dayCount += 1;
       weekendScore += weekendScores[index]!;
@@ -66,52 +61,15 @@ export function buildCalendar(
   };
 }
 
-/**
- * The dates that the feed covers. Feeds carry holiday exceptions for years before and after their
- * calendars, so a weekly service's exceptions extend the range only where they adjoin it.
- */
-function findDateRange(services: Service[], today: string) {
-  const bounds = services
-    .flatMap((service) => {
-      const { weekly } = service;
-      const addedDates = weekly ? [] : listAddedDates(service).sort();
-      return weekly
-        ? [weekly.startDate, weekly.endDate]
-        : [...addedDates.slice(0, 1), ...addedDates.slice(-1)];
-    })
-    .sort();
-  const [earliestBound, latestBound] = [bounds[0], bounds.at(-1)];
-  if (!earliestBound || !latestBound) throw createFeedError('No rail trip runs on any date.');
-
-  const addedDates = new Set(services.flatMap(listAddedDates));
-  function extendBound(date: string, step: number): string {
-    while (addedDates.has(shiftDate(date, step))) date = shiftDate(date, step);
-    return date;
-  }
-  const [firstDate, lastDate] = [extendBound(earliestBound, -1), extendBound(latestBound, 1)];
-  const anchorDate = [firstDate, today, lastDate].sort()[1]!;
-  const limitToHorizon = (date: string, step: number) =>
-    step * countDaysBetween(anchorDate, date) > HORIZON_DAY_COUNT
-      ? shiftDate(anchorDate, step * HORIZON_DAY_COUNT)
-      : date;
-  return { firstDate: limitToHorizon(firstDate, -1), lastDate: limitToHorizon(lastDate, 1) };
-}
-
 /** 1 for a weekend service, -1 for a weekday service, and 0 for one that is regularly both. */
 function classifyService(service: Service): number {
-  const runCounts = service.weekly?.days.map(Number) ?? [0, 0, 0, 0, 0, 0, 0];
-  if (!service.weekly) for (const date of listAddedDates(service)) runCounts[getDayOfWeek(date)]!++;
-  const weekendCount = Math.max(runCounts[0]!, runCounts[6]!);
-  const weekdayCounts = runCounts.slice(1, 6);
-  const weekdayCount = Math.max(...weekdayCounts);
-  if (weekendCount === 0) return -1;
-  if (weekdayCount > 2 * weekendCount) return -1;
-  // A list of dates has no weekly pattern: a weekend service shows as having few weekdays.
-  const weekdayTotal = weekdayCounts.reduce((total, count) => total + count);
-  const isListedWeekend = !service.weekly && runCounts[0]! + runCounts[6]! > weekdayTotal;
-  return weekdayCount === 0 || isListedWeekend ? 1 : 0;
-}
-
-function listAddedDates({ exceptions }: Service): string[] {
-  return Object.keys(exceptions).filter((date) => exceptions[date]);
+  if (service.weekly) {
+    const { days } = service.weekly;
+    return Number(days[0] || days[6]) - Number(days.slice(1, 6).includes(true));
+  }
+  // A list of dates mixes in holidays, so the majority decides. A daily service has 2 in 7.
+  const dates = listAddedDates(service);
+  const weekendShare = dates.filter(isWeekendDate).length / dates.length;
+  if (weekendShare > 1 / 2) return 1;
+  return weekendShare < 1 / 7 ? -1 : 0;
 }

@@ -66,7 +66,7 @@ test.each([
     'service_id,date,exception_type\ndaily,20270111,1\ndaily,20270111,2\n',
     'calendar_dates.txt row 3: date "20270111" is both added to and removed from service "daily"',
   ],
-  ['routes.txt', 'route_id,route_type\nL1,3\n', 'The route_type values in routes.txt are: 3.'],
+  ['routes.txt', 'route_id,route_type\nL1,3\n', 'no rail route. Its route_type values are: 3.'],
 ])('%s as %j is refused with the cause', async (fileName, text, expected) => {
   await expect(buildTestRelease({ tables: { [fileName]: text } })).rejects.toThrow(expected);
 });

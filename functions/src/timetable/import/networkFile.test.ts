@@ -98,9 +98,10 @@ test.each([
   ['lines: [{ id: local, alightAlertTrainTypes: Bullet }]', '"Bullet" is not in trainTypes'],
   ['trainTypes: [{ name: Bullet, routes: B7 }]', 'trainTypes.0.routes: "B7" is not the route_id'],
   ['stations: [{ id: Q, reading: きゅう }]', 'stations.0.id: No rail trip stops at a station "Q"'],
+  ['', 'The file is empty'],
   ['outingsUrl: javascript:alert(1)', 'outingsUrl: Expected an http or https URL'],
   ['certificates: { timeBands: [{ start: 9:00, end: 8:00 }] }', '09:00-08:00 must follow'],
-])('%s is refused', async (networkYaml, expected) => {
+])('%j is refused', async (networkYaml, expected) => {
   await expect(importYaml(networkYaml)).rejects.toThrow(expected);
 });
 

@@ -109,6 +109,9 @@ export type NetworkFile = z.output<typeof networkFileSchema>;
 export type LineSettings = z.output<typeof lineSchema>;
 
 /** Without `text`, every setting has its default. */
-export function parseNetworkFile(text = ''): StaffYaml<NetworkFile> {
-  return parseStaffYaml('Network file', text, networkFileSchema);
+export function parseNetworkFile(text?: string): StaffYaml<NetworkFile> {
+  const file = parseStaffYaml('Network file', text ?? '', networkFileSchema);
+  // A failed export would otherwise reset every setting without notice.
+  if (text?.trim() === '') file.rejectProblems([{ path: [], message: 'The file is empty' }]);
+  return file;
 }

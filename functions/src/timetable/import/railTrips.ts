@@ -108,7 +108,7 @@ async function readTrips(feed: Feed, { routes, services }: FeedTables) {
       route,
       service: row.getReference('service_id', services, 'calendar.txt or calendar_dates.txt'),
       directionId: row.getText('direction_id') ? row.getChoice('direction_id', [0, 1]) : null,
-      headsign: parseHeadsign(row.getText('trip_headsign')),
+      headsign: parseHeadsign(row.getDisplayText('trip_headsign')),
       calls: [],
     });
   });
@@ -124,7 +124,8 @@ async function readCalls(
   const headsigns = new Map([['', '']]);
   function getHeadsign(row: FeedRow): string {
     const text = row.getText('stop_headsign');
-    if (!headsigns.has(text)) headsigns.set(text, parseHeadsign(text));
+    if (!headsigns.has(text))
+      headsigns.set(text, parseHeadsign(row.getDisplayText('stop_headsign')));
     return headsigns.get(text)!;
   }
 

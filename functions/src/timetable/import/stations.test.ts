@@ -80,6 +80,12 @@ describe('parentless stops', () => {
   });
 });
 
+test('a name with a line break or NUL is shown on one line', async () => {
+  const stations = await importStations(createFeed([createStop('a', 'Hill\r\nTop\0', 0)], ['a']));
+
+  expect(stations).toMatchObject([{ name: 'Hill Top' }]);
+});
+
 test('a timing point that every train passes is not a station', async () => {
   const junction = { stop_id: 'J', pickup_type: 1, drop_off_type: 1 };
 
