@@ -1,3 +1,7 @@
+import { publishContent } from '@/dev/backend/publishContent';
+import { createShops } from '@/dev/sample/stationContent/facilitiesAndShops';
+import { getSampleStation } from '@/dev/sample/stations';
+
 import type { Phone } from '../../support/Phone';
 import type { Scene } from '../Scene';
 
@@ -20,6 +24,17 @@ const TEN_FAVOURITES = [
 const scrollTo = (text: string) => (phone: Phone) =>
   phone.getByText(text).evaluate((element) => element.scrollIntoView());
 
+async function removeStationContent({ railway }: Phone): Promise<void> {
+  const shops = createShops(getSampleStation('sakuragaoka')).map(({ id }) => ({
+    id,
+    remove: true,
+  }));
+  await publishContent(railway.target.operator, {
+    stations: [{ id: 'sakuragaoka', remove: true }],
+    shops,
+  });
+}
+
 export const scenes: Scene[] = [
   { name: 'station-detail', path: DETAIL_PATH, favourites: ['sakuragaoka'] },
   { name: 'station-detail-facilities', path: DETAIL_PATH, act: scrollTo('Facilities') },
@@ -31,14 +46,30 @@ export const scenes: Scene[] = [
     favourites: TEN_FAVOURITES,
     act: (phone) => phone.tap('Add to my stations'),
   },
+  {
+    name: 'station-detail-not-available',
+    path: DETAIL_PATH,
+    railway: {},
+    beforeLaunch: removeStationContent,
+    act: scrollTo('Location'),
+  },
+  {
+    name: 'station-detail-error',
+    path: DETAIL_PATH,
+    beforeLaunch: (phone) => phone.failRequests(DETAIL_API_PATH),
+    act: scrollTo('Try again'),
+  },
   { name: 'station-detail-unknown', path: '/stations/nowhere' },
   { name: 'layout', path: LAYOUT_PATH },
   {
     name: 'layout-interchange',
-    path: '/stations/shiomi/layout?platform=4',
-    act: (phone) => phone.tap('1F'),
+    path: '/stations/shiomi/layout',
+    async act(phone) {
+      await phone.tap('Platform 2');
+      await phone.tap('2F');
+    },
   },
-  { name: 'layout-full-screen', path: `${DETAIL_PATH}/floor-map?level=1F` },
+  { name: 'layout-full-screen', path: `${DETAIL_PATH}/floor-map` },
   {
     name: 'layout-loading',
     path: LAYOUT_PATH,
@@ -55,6 +86,12 @@ export const scenes: Scene[] = [
     path: LAYOUT_PATH,
     beforeLaunch: (phone) => phone.failRequests(`${DETAIL_API_PATH}/floor-maps`),
     act: (phone) => phone.getByText('Try again').waitFor(),
+  },
+  {
+    name: 'layout-not-available',
+    path: LAYOUT_PATH,
+    railway: {},
+    beforeLaunch: removeStationContent,
   },
   { name: 'layout-offline', path: LAYOUT_PATH, act: (phone) => phone.setOffline(true) },
 ];

@@ -8,12 +8,18 @@ import { BoardCard } from '@/modules/departures/components/BoardCard';
 
 import { BusRows } from './BusRows';
 import { StopHeader } from './StopHeader';
-import { describeWalk } from '../services/busWording';
+import { describeWalk, formatStopName } from '../services/busWording';
 
 const ROW_COUNT = 3;
 
+interface BayBoardProps {
+  stop: BusStop;
+  /** For a station whose bays belong to several stops, which can repeat bay numbers. */
+  isNameShown: boolean;
+}
+
 /** One forecourt bay, in the form of the station's departure board. */
-export function BayBoard({ stop }: { stop: BusStop }) {
+export function BayBoard({ stop, isNameShown }: BayBoardProps) {
   const { colours, board } = useAppTheme();
   const marker = (
     <View style={[styles.marker, { backgroundColor: colours.paper }]}>
@@ -24,7 +30,7 @@ export function BayBoard({ stop }: { stop: BusStop }) {
     <BoardCard>
       <StopHeader
         marker={marker}
-        title={stop.bay === null ? stop.name : `Bay ${stop.bay}`}
+        title={isNameShown || stop.bay === null ? formatStopName(stop) : `Bay ${stop.bay}`}
         subtitle={describeWalk(stop)}
         palette={board}
       />

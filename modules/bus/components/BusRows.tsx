@@ -26,9 +26,7 @@ export function BusRows({ departures, rowCount, palette }: BusRowsProps) {
     return (
       <View style={[styles.row, { borderTopColor: palette.divider }]}>
         <AppText colour={palette.textMuted}>
-          {departures.length === 0
-            ? 'No buses in the next week'
-            : 'Later buses are not saved on your phone'}
+          {departures.length === 0 ? 'No buses in the next week' : "Later buses haven't loaded yet"}
         </AppText>
       </View>
     );

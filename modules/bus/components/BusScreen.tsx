@@ -45,6 +45,7 @@ function StationBusesView({ station }: { station: Station }) {
 function BusContent({ station, buses }: { station: Station; buses: StationBuses }) {
   const { colours } = useAppTheme();
   const { timetable, hasForecourt, stops } = buses;
+  const hasSeveralNames = new Set(stops.map(({ name }) => name)).size > 1;
   const stationAction = {
     label: 'See station information',
     onPress: () =>
@@ -65,7 +66,7 @@ function BusContent({ station, buses }: { station: Station; buses: StationBuses 
       <EmptyState
         icon="bus-outline"
         title="No bus stops nearby"
-        message={`We don't know of a stop within ${MAX_WALK_METRES} m of ${station.name}.`}
+        message={`There's no stop within a ${MAX_WALK_METRES} m walk of ${station.name}.`}
         action={stationAction}
       />
     );
@@ -86,7 +87,7 @@ function BusContent({ station, buses }: { station: Station; buses: StationBuses 
         colour={colours.textMuted}
       />
       {hasForecourt ? (
-        stops.map((stop) => <BayBoard key={stop.id} stop={stop} />)
+        stops.map((stop) => <BayBoard key={stop.id} stop={stop} isNameShown={hasSeveralNames} />)
       ) : (
         <NearbyStops station={station} stops={stops} />
       )}

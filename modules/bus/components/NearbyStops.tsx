@@ -10,7 +10,7 @@ import { StationMap } from '@/modules/stations/components/StationMap';
 
 import { BusRows } from './BusRows';
 import { StopHeader } from './StopHeader';
-import { describeWalk, getStopLetter } from '../services/busWording';
+import { describeWalk, formatStopName, getStopLetter } from '../services/busWording';
 
 const ROW_COUNT = 2;
 const PIN_SIZE = 30;
@@ -44,7 +44,7 @@ export function NearbyStops({ station, stops }: { station: Station; stops: BusSt
         <Card key={stop.id} isFlush>
           <StopHeader
             marker={<StopPin index={index} />}
-            title={stop.bay === null ? stop.name : `${stop.name} · Bay ${stop.bay}`}
+            title={formatStopName(stop)}
             subtitle={describeWalk(stop)}
             palette={palette}
           />

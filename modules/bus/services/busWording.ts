@@ -1,7 +1,6 @@
 import type { BusDeparture, BusStop } from '@ekimae/contract/bus';
-import { getServiceDate, shiftDate } from '@ekimae/contract/serviceTime';
+import { getCivilDate, shiftDate } from '@ekimae/contract/serviceTime';
 import type { UtcOffset } from '@ekimae/contract/timetable';
-import { minutesInHour } from 'date-fns/constants';
 
 import {
   type Countdown,
@@ -11,10 +10,12 @@ import {
 import { formatDate, getMinutesUntil } from '@/utils/formatTime';
 
 const WALKING_METRES_PER_MINUTE = 80;
+/** A bus just after midnight keeps its countdown. */
+const MIN_DAY_LABEL_WAIT_MIN = 180;
 
 export interface BusWait {
   countdown: Countdown;
-  /** In place of the countdown, for a bus on a later service date that is over an hour away. */
+  /** In place of the countdown, for a bus on a later date that is hours away. */
   day: string | null;
 }
 
@@ -25,9 +26,9 @@ export function getBusWait(
 ): BusWait {
   const departsAtMs = Date.parse(departsAt);
   const minuteCount = getMinutesUntil(departsAtMs, nowMs);
-  const date = getServiceDate(departsAtMs, utcOffsets);
-  const today = getServiceDate(nowMs, utcOffsets);
-  if (date === today || minuteCount < minutesInHour) {
+  const date = getCivilDate(departsAtMs, utcOffsets);
+  const today = getCivilDate(nowMs, utcOffsets);
+  if (date === today || minuteCount < MIN_DAY_LABEL_WAIT_MIN) {
     return { countdown: toCountdown(minuteCount), day: null };
   }
   const day = date === shiftDate(today, 1) ? 'Tomorrow' : formatDate(date, 'EEE d');
@@ -38,6 +39,10 @@ export function getBusWait(
 export function describeBus({ route, destination, time }: BusDeparture, wait: BusWait): string {
   const bus = route ? `bus ${route}` : 'bus';
   return `${time} ${bus} to ${destination}, ${wait.day ?? describeCountdown(wait.countdown)}`;
+}
+
+export function formatStopName({ name, bay }: BusStop): string {
+  return bay === null ? name : `${name} · Bay ${bay}`;
 }
 
 /** Such as `About 240 m · 3 min walk`. */

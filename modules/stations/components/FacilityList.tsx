@@ -10,7 +10,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AccessIcon } from './AccessIcon';
-import { FACILITY_LABELS } from '../services/facilityLabels';
+import { FACILITY_LABELS, type FacilityIconName } from '../services/facilityLabels';
 
 const MIN_TWO_COLUMN_WIDTH = 360;
 const ICON_SIZE = 20;
@@ -42,11 +42,7 @@ function FacilityItem({ facility: { kind, note } }: { facility: Facility }) {
   return (
     <>
       <View style={[styles.tile, { backgroundColor: colours.accentSoft }]}>
-        {icon === 'lift' || icon === 'escalator' ? (
-          <AccessIcon kind={icon} size={ICON_SIZE} colour={colours.accentText} />
-        ) : (
-          <Icon name={icon} size={ICON_SIZE} colour={colours.accentText} />
-        )}
+        <FacilityIcon name={icon} colour={colours.accentText} />
       </View>
       <View style={styles.texts}>
         <AppText variant="caption" weight="semibold">
@@ -62,8 +58,30 @@ function FacilityItem({ facility: { kind, note } }: { facility: Facility }) {
   );
 }
 
+function FacilityIcon({ name, colour }: { name: FacilityIconName; colour: string }) {
+  switch (name) {
+    case 'lift':
+    case 'escalator':
+      return <AccessIcon kind={name} size={ICON_SIZE} colour={colour} />;
+    case 'wc':
+      return (
+        <AppText
+          variant="caption"
+          weight="semibold"
+          colour={colour}
+          allowFontScaling={false}
+          aria-hidden
+        >
+          WC
+        </AppText>
+      );
+    default:
+      return <Icon name={name} size={ICON_SIZE} colour={colour} />;
+  }
+}
+
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, columnGap: 0 },
   cell: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   halfCell: { width: '50%', paddingRight: SPACING.xs },
   tile: {

@@ -32,7 +32,11 @@ export function PlatformCard({ platform, platformCars }: PlatformCardProps) {
       {advice ? (
         <View accessible style={styles.advice}>
           <AppText variant="heading">{advice.headline}</AppText>
-          {!!advice.alternatives && <AppText isMuted>{advice.alternatives}</AppText>}
+          {!!advice.alternatives && (
+            <AppText variant="caption" isMuted>
+              {advice.alternatives}
+            </AppText>
+          )}
         </View>
       ) : (
         <AppText isMuted>No lift, escalator or stairs is listed for this platform.</AppText>

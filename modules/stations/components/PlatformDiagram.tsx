@@ -35,14 +35,14 @@ export function PlatformDiagram({
         <View style={styles.row}>
           {cars.map(({ car }) => {
             const isHighlighted = highlightedCars.includes(car);
-            const backgroundColor = isHighlighted ? colours.accent : carColour;
+            const backgroundColor = isHighlighted ? board.highlight : carColour;
             return (
               <View key={car} style={styles.column}>
                 <View style={[styles.car, car === frontCar && noseStyle, { backgroundColor }]}>
                   <AppText
                     variant="label"
                     weight="bold"
-                    colour={isHighlighted ? colours.onAccent : colours.onNeutral}
+                    colour={isHighlighted ? board.background : colours.onNeutral}
                     allowFontScaling={false}
                   >
                     {car}

@@ -34,8 +34,11 @@ function StationDetailContent({ station }: { station: Station }) {
   const query = useStationDetail(station.id);
   const detail = query.data?.value;
   const params = { stationId: station.id };
+  // The stale queries are the station card's live ones.
+  const refresh = () =>
+    Promise.all([queryClient.refetchQueries({ type: 'active', stale: true }), query.refetch()]);
   return (
-    <ScrollContent onRefresh={() => queryClient.refetchQueries({ type: 'active', stale: true })}>
+    <ScrollContent onRefresh={refresh}>
       <StationCard station={station} hasStationLink={false} />
       <RowGroup>
         <ListRow
