@@ -26,7 +26,7 @@ stations:
         lift: 4
         stairs: [2, 9]
     floorMaps:
-      - level: 2F
+      - level: 1F
         name: Concourse
         image: maps/concourse.png
     busStops:
@@ -43,6 +43,6 @@ shops:
     name: Hana Flowers
     category: retail
     hours: 09:00–20:00, closed Sundays
-    floor: 2F
+    floor: 1F
   - id: sakuragaoka-repairs
     remove: true

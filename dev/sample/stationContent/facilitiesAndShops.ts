@@ -6,9 +6,9 @@ import type { StationSize } from '../stationTable';
 type SampleFacility = { kind: Facility['kind']; note?: string };
 
 const SMALL_STATION_FACILITIES: SampleFacility[] = [
-  { kind: 'stepFree', note: 'Street to every platform' },
+  { kind: 'stepFree', note: 'To all platforms' },
   { kind: 'lift' },
-  { kind: 'accessibleToilet', note: '2F, by the gates' },
+  { kind: 'accessibleToilet', note: '1F, by the gates' },
   { kind: 'aed' },
 ];
 
@@ -34,14 +34,14 @@ export const FACILITIES_BY_SIZE: Record<StationSize, SampleFacility[]> = {
 
 type ShopRow = [slug: string, name: string, Shop['category'], hours: string, floor: string];
 
-const KIOSK: ShopRow = ['kiosk', 'Minato Kiosk', 'retail', '06:30–22:00', '2F'];
+const KIOSK: ShopRow = ['kiosk', 'Minato Kiosk', 'retail', '06:30–22:00', '1F'];
 
 const SHOPS_BY_SIZE: Record<StationSize, ShopRow[]> = {
   small: [],
   medium: [KIOSK],
   large: [
-    ['coffee', 'Platform Coffee', 'food', '06:30–21:00', '2F'],
-    ['bakery', 'Komugi Bakery', 'food', '07:00–20:00', '2F'],
+    ['coffee', 'Platform Coffee', 'food', '06:30–21:00', '1F'],
+    ['bakery', 'Komugi Bakery', 'food', '07:00–20:00', '1F'],
     ['soba', 'Soba Kawabe', 'food', '11:00–22:00', '3F'],
     KIOSK,
     ['books', 'Shiori Books', 'retail', '10:00–21:00', '3F'],

@@ -104,7 +104,7 @@ function drawShoppingLevel(): string {
     drawRoom([130, 176, 70, 68], service, 'Baby', 'care'),
     drawRoom([272, 176, 66, 68], service, 'Lockers'),
     drawAccessIcon('escalator', 236, 222),
-    drawText(236, 200, 'To 2F', mutedText, 9),
+    drawText(236, 200, 'To 1F', mutedText, 9),
     drawAccessIcon('lift', 322, 149),
   ]);
 }
@@ -112,8 +112,8 @@ function drawShoppingLevel(): string {
 /** Stations of one size and set of lines share their drawings, which keeps seeding fast. */
 export function drawFloorMaps(station: SampleStation) {
   const maps = [
-    { level: '2F', name: 'Concourse', svg: drawConcourse(station) },
-    { level: '1F', name: 'Platforms', svg: drawPlatformLevel(station) },
+    { level: '1F', name: 'Concourse', svg: drawConcourse(station) },
+    { level: '2F', name: 'Platforms', svg: drawPlatformLevel(station) },
   ];
   if (station.size !== 'large') return maps;
   return [...maps, { level: '3F', name: 'Shops', svg: drawShoppingLevel() }];
