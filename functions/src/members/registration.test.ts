@@ -1,21 +1,27 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
 
 import { type DirectBackend, startDirectBackend } from '@/dev/backend/directBackend';
+import { LOOPBACK_HOST } from '@/dev/backend/emulatorSettings';
 import { type MailSink, startMailSink } from '@/dev/backend/mailSink';
 import { createTestMember } from '@/dev/backend/testMembers';
 import { createTestUser, fetchIdToken } from '@/dev/backend/testUsers';
 
 const PROFILE = { password: 'platform9', nickname: 'Rider', birthYear: 1990, consent: true };
 const MINUTE_MS = 60_000;
-/** Port 1 is privileged, so nothing listens on it. */
-const UNREACHABLE_SMTP_URL = 'smtp://127.0.0.1:1';
 
+const failingSmtpServer = createServer((socket) => socket.end('421 Service not available\r\n'));
+
+let failingSmtpUrl: string;
 let sink: MailSink;
 let server: DirectBackend;
 let email: string;
 let clientConfig: object;
 
 beforeAll(async () => {
+  await once(failingSmtpServer.listen(0, LOOPBACK_HOST), 'listening');
+  failingSmtpUrl = `smtp://${LOOPBACK_HOST}:${(failingSmtpServer.address() as AddressInfo).port}`;
   sink = await startMailSink();
   server = await startDirectBackend({
     time: '2027-01-11T05:07:00Z',
@@ -23,7 +29,7 @@ beforeAll(async () => {
     logger: { info() {}, warn() {}, error() {} },
   });
 });
-afterAll(() => Promise.all([server.stop(), sink.stop()]));
+afterAll(() => Promise.all([server.stop(), sink.stop(), failingSmtpServer.close()]));
 beforeEach(() => {
   server.backend.config.smtpUrl = sink.smtpUrl;
   email = createEmail();
@@ -147,7 +153,7 @@ describe('requesting a code', () => {
   });
 
   test('answers 503 and stores no code while SMTP is down', async () => {
-    server.backend.config.smtpUrl = UNREACHABLE_SMTP_URL;
+    server.backend.config.smtpUrl = failingSmtpUrl;
 
     const response = await requestCode();
 
@@ -156,7 +162,7 @@ describe('requesting a code', () => {
   });
 
   test('needs no resend wait after SMTP was down', async () => {
-    server.backend.config.smtpUrl = UNREACHABLE_SMTP_URL;
+    server.backend.config.smtpUrl = failingSmtpUrl;
     await requestCode();
     server.backend.config.smtpUrl = sink.smtpUrl;
 
