@@ -70,6 +70,18 @@ describe('GET /v1/boards', () => {
     expect([status, data.error.message]).toEqual([400, expect.stringContaining(expectedText)]);
   });
 
+  test.each([
+    ['gzip, br', 'gzip'],
+    ['identity', null],
+  ])('with Accept-Encoding %s, has Content-Encoding %s', async (accepted, expected) => {
+    const url = `${server.riderApiUrl}/v1/boards?stationIds=C`;
+
+    const response = await fetch(url, { headers: { 'Accept-Encoding': accepted } });
+
+    expect(response.headers.get('content-encoding')).toBe(expected);
+    expect(await response.json()).toMatchObject({ boards: [{ stationId: 'C' }] });
+  });
+
   test('answers 304 with the server time while the board is unchanged', async () => {
     const first = await getBoards(['a,b']);
     server.clock.advanceBy(30_000);

@@ -12,10 +12,10 @@ import { pollSources } from './poll';
 import { writeSources } from './sources';
 import { findTrip, listPositions } from './trips';
 import type { Backend } from '../backend';
-import { CACHE_CONTROL } from '../http/cacheControl';
 import type { FeatureRoutes } from '../http/FeatureRoutes';
 import { HttpError } from '../http/HttpError';
 import { getBinaryBody, parseInput } from '../http/request';
+import { sendLiveJson } from '../http/sendLiveJson';
 import type { ActiveRelease } from '../timetable/ActiveRelease';
 
 const boardsQuerySchema = z.object({
@@ -35,7 +35,7 @@ function createRiderRouter(backend: Backend): Router {
     const { stationIds } = parseInput(boardsQuerySchema, request.query);
     const live = await loadLiveData(backend);
     const boards = buildBoards(live, splitStationIds(live.timetable, [stationIds].flat()));
-    response.set('Cache-Control', CACHE_CONTROL.revalidate).json(boards);
+    sendLiveJson(response, boards);
   });
 
   router.get('/v1/lines/:lineId/positions', async (request, response) => {
@@ -44,7 +44,7 @@ function createRiderRouter(backend: Backend): Router {
     if (!live.timetable.getLine(lineId)) {
       throw new HttpError(404, 'unknown_line', `Unknown line "${lineId}".`);
     }
-    response.set('Cache-Control', CACHE_CONTROL.revalidate).json(listPositions(live, lineId));
+    sendLiveJson(response, listPositions(live, lineId));
   });
 
   router.get('/v1/trips/:tripId', async (request, response) => {
@@ -55,7 +55,7 @@ function createRiderRouter(backend: Backend): Router {
       const date = serviceDate ?? 'the previous, current or next service date';
       throw new HttpError(404, 'unknown_trip', `Trip "${tripId}" does not run on ${date}.`);
     }
-    response.set('Cache-Control', CACHE_CONTROL.revalidate).json(trip);
+    sendLiveJson(response, trip);
   });
 
   return router;

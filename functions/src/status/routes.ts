@@ -3,10 +3,10 @@ import { statusInputSchema, type StatusResponse } from '@ekimae/contract/status'
 import { Router } from 'express';
 
 import type { Backend } from '../backend';
-import { CACHE_CONTROL } from '../http/cacheControl';
 import type { FeatureRoutes } from '../http/FeatureRoutes';
 import { HttpError } from '../http/HttpError';
 import { parseInput } from '../http/request';
+import { sendLiveJson } from '../http/sendLiveJson';
 
 /** Keeps the body, and so the ETag, the same across reloads and instances for this long. */
 const OBSERVED_AT_PRECISION_MS = 10_000;
@@ -21,7 +21,7 @@ export function createStatusRoutes({ statuses, releases }: Backend): FeatureRout
       observedAt: formatInstant(loadedAtMs - (loadedAtMs % OBSERVED_AT_PRECISION_MS)),
       statuses: value,
     };
-    response.set('Cache-Control', CACHE_CONTROL.revalidate).json(body);
+    sendLiveJson(response, body);
   });
 
   operator.put('/v1/lines/:lineId/status', async (request, response) => {
