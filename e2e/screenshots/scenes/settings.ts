@@ -72,9 +72,11 @@ export const scenes: Scene[] = [
   },
   {
     name: 'push-notification',
-    path: '/status',
+    path: '/',
+    favourites: ['sakuragaoka'],
     railway: {},
     async act(phone) {
+      await phone.tap('Normal service');
       await subscribeToMainLine(phone);
       await setLineStatus(phone.railway.target, 'main', 'delayed', 'Signal check');
       await phone.refresh();

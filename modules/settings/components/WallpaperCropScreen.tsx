@@ -25,7 +25,7 @@ export function WallpaperCropScreen({ photo, onClose }: { photo: Photo; onClose(
     mutationFn: (crop: CropRectangle) => saveWallpaper(services, photo, crop),
     onSuccess() {
       playHaptic('success');
-      showToast('Wallpaper set. Close the menu on Home to see it.');
+      showToast('Wallpaper set');
       onClose();
     },
   });
