@@ -10,6 +10,12 @@ import { GoogleMap } from './GoogleMap';
 
 // The library's own components run; only the module that they load at import is native.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+// At import, the library asks whether the iOS build has Google's view, as one with a key does.
+jest.mock('react-native-maps', () => {
+  const { UIManager } = jest.requireActual('react-native');
+  jest.spyOn(UIManager, 'hasViewManagerConfig').mockReturnValue(true);
+  return jest.requireActual('react-native-maps');
+});
 
 describe('GoogleMap', () => {
   const region = { lat: 35, lon: 139, latSpan: 0.01, lonSpan: 0.02 };
