@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="label"
                 isMuted={!isSelected}
                 isCentred
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
                 {option.label}

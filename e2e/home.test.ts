@@ -75,6 +75,11 @@ test('a left swipe removes a favourite', async () => {
 
 test('dragging a handle reorders the favourites', async () => {
   const phone = await openApp({ path: '/favourites', favourites: THREE_STATION_IDS });
+  // The browser would otherwise take a vertical drag for its own scrolling.
+  await phone.page.addStyleTag({
+    content:
+      '[data-testid^="drag-handle"] * , [data-testid^="drag-handle"] { touch-action: none !important }',
+  });
 
   await phone.drag(phone.page.getByTestId('drag-handle-sakuragaoka'), { deltaY: 150, holdMs: 400 });
 

@@ -11,6 +11,8 @@ export function createQueryClient(): QueryClient {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
+    // iOS mounts the app for a background task too.
+    setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       setFocused(state === 'active'),
     );

@@ -37,6 +37,12 @@ const createOfflineAction = (minuteCount: number) => async (phone: Phone) => {
 
 const waitForText = (text: string) => (phone: Phone) => phone.getByText(text).waitFor();
 
+/** Opens Service status from Home, because Metro answers the path `/status` itself. */
+const createStatusAction = (act: (phone: Phone) => Promise<unknown>) => async (phone: Phone) => {
+  await phone.tap(/^(Normal service|Service status unavailable)$/);
+  await act(phone);
+};
+
 export const scenes: Scene[] = [
   { name: 'home-first-launch', path: '/' },
   { name: 'home', path: '/', favourites },
@@ -83,13 +89,20 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'board-unknown-station', path: '/stations/nowhere/board' },
-  { name: 'status', path: '/status', railway: {}, act: disruptLines },
-  { name: 'status-offline', path: '/status', railway: {}, act: createOfflineAction(6) },
+  { name: 'status', path: '/', favourites, railway: {}, act: createStatusAction(disruptLines) },
+  {
+    name: 'status-offline',
+    path: '/',
+    favourites,
+    railway: {},
+    act: createStatusAction(createOfflineAction(6)),
+  },
   {
     name: 'status-error',
-    path: '/status',
+    path: '/',
+    favourites,
     beforeLaunch: (phone) => phone.failRequests('/v1/status'),
-    act: waitForText('Try again'),
+    act: createStatusAction(waitForText('Try again')),
   },
   { name: 'picker', path: '/favourites/add', favourites },
   {
