@@ -1,8 +1,8 @@
 import type { Trip } from '@/functions/src/timetable/Release';
 import type { ServiceDay } from '@/functions/src/timetable/ServiceDay';
 
-/** Longer than any random delay, so that a vehicle is never on two trips at once. */
-const TURNAROUND_SECONDS = 10 * 60;
+/** Longer than any random delay and both terminus dwells, so that a vehicle is never on two trips at once. */
+const TURNAROUND_SECONDS = 12 * 60;
 
 export interface Vehicle {
   vehicleId: string;

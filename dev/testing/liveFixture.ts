@@ -31,6 +31,11 @@ export function toSeconds(time: string): number {
   return toMs(time) / 1000;
 }
 
+/** A row of stops.txt, named after its id. */
+export function createStop(id: string, fields: Record<string, string | number> = {}) {
+  return { stop_id: id, stop_name: id, stop_lat: 35, stop_lon: 139, ...fields };
+}
+
 export async function loadTimetable(
   feed: TestFeed | Buffer,
   serviceDate = DATE,

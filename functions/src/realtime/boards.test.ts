@@ -1,4 +1,4 @@
-import { createLive, loadTimetable, toSeconds } from '@/dev/testing/liveFixture';
+import { createLive, createStop, loadTimetable, toSeconds } from '@/dev/testing/liveFixture';
 
 import { buildBoard, buildBoards } from './boards';
 import { STOP_RELATIONSHIP, TRIP_RELATIONSHIP } from './feedMessage';
@@ -226,13 +226,6 @@ test('a board extends to the next trains of each platform in use within 30 minut
     id: `t${index}`,
     calls: [`A${platform} 14:${10 + index * 5}`, 'Z 15:00'],
   }));
-  const createStop = (id, fields) => ({
-    stop_id: id,
-    stop_name: id,
-    stop_lat: 35,
-    stop_lon: 139,
-    ...fields,
-  });
   const stops = [
     createStop('A', { location_type: 1 }),
     createStop('Z'),

@@ -49,12 +49,6 @@ export function buildSnapshot(
     const vehicle = vehicles.matches.get(key)?.entity.vehicle;
     const run = { ...match.run, vehicleId: vehicle?.vehicle?.id || match.run.vehicleId };
     runs.set(key, run);
-    const day = getOrInsert(daysByDate, run.day.date, () => ({
-      tripIds: new Set<string>(),
-      departuresByStationId: new Map(),
-    }));
-    day.tripIds.add(run.trip.id);
-    if (run.isDeleted) continue;
 
     const reported = vehicle
       ? locateVehicle(run, vehicle, getReportMs(vehicle, reportedAtMs))
@@ -65,15 +59,26 @@ export function buildSnapshot(
     if (location && locatedAtMs - location.observedAtMs <= STALE_AGE_MS) {
       positions.set(key, describePosition(run, location));
     }
-    for (const departure of listRunDepartures(
-      run,
-      countPassedStops(run, reported, predictedAtMs),
-    )) {
-      getOrInsert(day.departuresByStationId, departure.stationId, () => []).push(departure);
-    }
+    addDepartures(daysByDate, run, countPassedStops(run, reported, predictedAtMs));
   }
 
   return { predictedAtMs, locatedAtMs: locatedAtMs || null, runs, daysByDate, positions };
+}
+
+function addDepartures(
+  daysByDate: Map<string, RealtimeDay>,
+  run: TrainRun,
+  passedStopCount: number,
+): void {
+  const day = getOrInsert(daysByDate, run.day.date, (): RealtimeDay => ({
+    tripIds: new Set(),
+    departuresByStationId: new Map(),
+  }));
+  day.tripIds.add(run.trip.id);
+  if (run.isDeleted) return;
+  for (const departure of listRunDepartures(run, passedStopCount)) {
+    getOrInsert(day.departuresByStationId, departure.stationId, () => []).push(departure);
+  }
 }
 
 function getReportMs({ timestamp }: VehiclePosition, feedTimestampMs: number): number {

@@ -1,4 +1,4 @@
-import { createLive, DATE, loadTimetable, toSeconds } from '@/dev/testing/liveFixture';
+import { createLive, createStop, DATE, loadTimetable, toSeconds } from '@/dev/testing/liveFixture';
 
 import { buildBoard } from './boards';
 import { STOP_RELATIONSHIP, TRIP_RELATIONSHIP } from './feedMessage';
@@ -7,13 +7,6 @@ import { findTrip } from './trips';
 const { NO_DATA, SKIPPED } = STOP_RELATIONSHIP;
 const { ADDED, CANCELED, DELETED, DUPLICATED, NEW, REPLACEMENT } = TRIP_RELATIONSHIP;
 
-const createStop = (id, fields) => ({
-  stop_id: id,
-  stop_name: id,
-  stop_lat: 35,
-  stop_lon: 139,
-  ...fields,
-});
 const FEED = {
   trips: [
     { id: 'day', calls: ['A 14:00', 'B1 14:10', 'C 14:20', 'D 14:30', 'E 14:40'] },
