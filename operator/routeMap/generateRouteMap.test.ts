@@ -86,6 +86,14 @@ describe('generateRouteMap', () => {
     expect(listOverlappingPairs(routeMap)).toEqual([]);
   });
 
+  it('keeps the map compact when one station is at latitude and longitude 0', () => {
+    const network = buildNetwork([buildLine('Main', 'A B C D')], { D: { lat: 0, lon: 0 } });
+
+    const { routeMap } = generateRouteMap(network);
+
+    expect(Math.max(routeMap.width, routeMap.height)).toBeLessThan(600);
+  });
+
   it('reports the stations that a schematic leaves no room for', () => {
     const line = buildLine('Main', 'A B C D E F G H I J K L');
     const stations = Object.fromEntries(line.stationIds.map((id, x) => [id, { x: x / 100, y: 0 }]));

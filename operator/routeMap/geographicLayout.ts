@@ -20,6 +20,8 @@ const MIN_TRACK_DISTANCE = 0.95;
 /** The marker of a junction is wider than that of a plain station. */
 const MIN_JUNCTION_EDGE_LENGTH = 1.35;
 const CENTRING_RATE = 0.02;
+/** Bounds the work when one station has wrong coordinates, such as 0, 0. */
+const MAX_INITIAL_EDGE_LENGTH = 50;
 
 /** The node up to `stepCount` stations beyond `node`, stopping at a junction or terminus. */
 function followChain(edge: TrackEdge, node: TrackNode, stepCount: number): TrackNode {
@@ -98,9 +100,10 @@ function findNearbyPairs({ nodes, edges }: TrackGraph): [TrackNode, TrackEdge][]
 function scaleToShortEdges({ nodes, edges }: TrackGraph): void {
   const lengths = edges.map(({ from, to }) => getDistance(from.position, to.position));
   const shortLength = lengths.sort((a, b) => a - b)[Math.floor(lengths.length / 10)] || 0.01;
+  const unitLength = Math.max(shortLength, (lengths.at(-1) ?? 0) / MAX_INITIAL_EDGE_LENGTH);
   const centroid = getCentroid(nodes.map((node) => node.position));
   for (const node of nodes) {
-    node.position = scalePoint(subtractPoints(node.position, centroid), 1 / shortLength);
+    node.position = scalePoint(subtractPoints(node.position, centroid), 1 / unitLength);
   }
 }
 

@@ -29,7 +29,7 @@ function getProximityCost(clearance: number): number {
 
 /**
  * Chooses a placement for each request. Each label in turn takes its cheapest candidate given the
- * others, over several passes. `hasCollision` marks a label that still overlaps something.
+ * others, over several passes. `hasCollision` marks a label or marker that overlaps something.
  */
 export function placeLabels(requests: readonly LabelRequest[], trackAreas: readonly Capsule[]) {
   const labels = requests.map((request): Label => {
@@ -53,6 +53,16 @@ export function placeLabels(requests: readonly LabelRequest[], trackAreas: reado
     );
   }
 
+  function isMarkerCovered({ request }: Label): boolean {
+    return labelIndex
+      .findItems(request.markerAreas, 0)
+      .some(
+        (other) =>
+          other.request !== request &&
+          getMinClearance(request.markerAreas, other.request.markerAreas) < 0,
+      );
+  }
+
   for (let pass = 0; pass < PASS_COUNT; pass++) {
     for (const label of labels) {
       const costs = label.candidates.map((candidate) =>
@@ -66,6 +76,6 @@ export function placeLabels(requests: readonly LabelRequest[], trackAreas: reado
   }
   return labels.map((label) => ({
     ...label.chosen,
-    hasCollision: Math.min(...getClearances(label, label.chosen)) < 0,
+    hasCollision: Math.min(...getClearances(label, label.chosen)) < 0 || isMarkerCovered(label),
   }));
 }

@@ -7,7 +7,7 @@ import { yamlNumberSchema } from '@/functions/src/yaml/scalars';
 import { LABEL_SIDES } from './labelCandidates';
 import type { TrackGraph } from './trackGraph';
 
-const MAX_COORDINATE = 500;
+const MAX_COORDINATE = 200;
 const coordinateSchema = yamlNumberSchema.pipe(z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE));
 
 const schematicSchema = z.strictObject({

@@ -30,7 +30,7 @@ function getLane(edge: TrackEdge, line: Line, project: Projection): Point[] {
   const offset = (edge.lines.indexOf(line) - (edge.lines.length - 1) / 2) * LANE_WIDTH;
   return getCentreLine(edge, project).map((point, index, points) => {
     const tangent = getDirection(points[index - 1] ?? point, points[index + 1] ?? point);
-    return movePoint(point, { x: -tangent.y, y: tangent.x }, offset);
+    return movePoint(point, { x: tangent.y, y: -tangent.x }, offset);
   });
 }
 

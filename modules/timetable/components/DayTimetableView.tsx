@@ -49,6 +49,10 @@ export function DayTimetableView({
     const adjacent = [previous, next].flatMap((other) => other ?? []);
     return timetable && mergeTrains(timetable, adjacent, { lineId, direction }, utcOffsets);
   }, [timetable, previous, next, lineId, direction, utcOffsets]);
+  const nextDayTrains = useMemo(
+    () => next && listTrains(next, { lineId, direction }, utcOffsets),
+    [next, lineId, direction, utcOffsets],
+  );
 
   if (!day?.scheduleId) {
     return (
@@ -83,11 +87,7 @@ export function DayTimetableView({
     );
   }
 
-  const firstTrain =
-    next &&
-    listTrains(next, { lineId, direction }, utcOffsets).find(
-      (train) => train.departureMs > lastTrain.departureMs,
-    );
+  const firstTrain = nextDayTrains?.find((train) => train.departureMs > lastTrain.departureMs);
   return (
     <TimetableList
       // A new list opens at the current time again.

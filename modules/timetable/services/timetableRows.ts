@@ -27,16 +27,19 @@ export type TimetableRow =
   | { kind: 'hour'; key: string; label: string }
   | { kind: 'train'; key: string; train: ScheduledTrain };
 
+function getDepartureMs(day: CalendarDay, entry: TimetableEntry): number {
+  return Date.parse(day.serviceDayStartAt) + entry.departureSeconds * millisecondsInSecond;
+}
+
 export function listTrains(
   { day, entries }: DayTimetable,
   { lineId, direction }: LineDirection,
   utcOffsets: readonly UtcOffset[],
 ): ScheduledTrain[] {
-  const dayStartMs = Date.parse(day.serviceDayStartAt);
   return entries
     .filter((entry) => entry.lineId === lineId && entry.direction === direction)
     .map((entry, index, all) => {
-      const departureMs = dayStartMs + entry.departureSeconds * millisecondsInSecond;
+      const departureMs = getDepartureMs(day, entry);
       const time = formatClockTime(departureMs, utcOffsets);
       return {
         entry,
@@ -58,9 +61,15 @@ export function mergeTrains(
   lineDirection: LineDirection,
   utcOffsets: readonly UtcOffset[],
 ): ScheduledTrain[] {
+  const isOnDate = (instantMs: number) =>
+    getServiceDate(instantMs, utcOffsets) === timetable.day.date;
+  // Most adjacent dates contribute nothing, which their first and last entries show.
   const overlappingTrains = adjacentTimetables
+    .filter(({ day, entries }) =>
+      [entries[0], entries.at(-1)].some((entry) => entry && isOnDate(getDepartureMs(day, entry))),
+    )
     .flatMap((adjacent) => listTrains(adjacent, lineDirection, utcOffsets))
-    .filter((train) => getServiceDate(train.departureMs, utcOffsets) === timetable.day.date);
+    .filter((train) => isOnDate(train.departureMs));
   return [...overlappingTrains, ...listTrains(timetable, lineDirection, utcOffsets)].sort(
     (a, b) => a.departureMs - b.departureMs,
   );
