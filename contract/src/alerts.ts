@@ -27,7 +27,7 @@ export const alertWatchSchema = z.object({
 export type AlertWatch = z.infer<typeof alertWatchSchema>;
 
 const DISRUPTED_PHASES = ['trainCancelled', 'endsEarly', 'stopSkipped'] as const;
-export type DisruptedPhase = (typeof DISRUPTED_PHASES)[number];
+type DisruptedPhase = (typeof DISRUPTED_PHASES)[number];
 
 /** Where a trip is in relation to one rider's destination. */
 export const journeyProgressSchema = z.object({

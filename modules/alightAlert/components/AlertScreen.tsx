@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -11,6 +11,7 @@ import { goBack } from '@/utils/navigation';
 import { ActiveAlertView } from './ActiveAlertView';
 import { AlertSetup } from './AlertSetup';
 import { FinishedAlertView } from './FinishedAlertView';
+import { useAlertDispatch } from '../hooks/useAlertDispatch';
 import { isAlertActive } from '../services/alertReducer';
 import { UNSUPPORTED_TEXT } from '../services/alertWording';
 import { useAlertStore } from '../store/useAlertStore';
@@ -34,6 +35,10 @@ function AlertContent() {
     params.lineId && !isAlertActive(storedAlert) ? storedAlert?.id : undefined,
   );
   const [restartedAlertId, setRestartedAlertId] = useState<string>();
+  const dispatch = useAlertDispatch();
+
+  // Leaving the screen clears an alert that has ended, and does not affect an active one.
+  useEffect(() => () => dispatch({ type: 'dismissed' }), [dispatch]);
 
   const alert = storedAlert?.id === ignoredAlertId ? null : storedAlert;
   const lineId = alert?.lineId ?? params.lineId;

@@ -11,6 +11,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { ListSkeleton } from '@/components/Skeleton';
 import { SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { BluetoothGuidanceSheet } from '@/modules/beacons/components/BluetoothGuidanceSheet';
@@ -54,15 +55,7 @@ export function AlertSetup({ line, initialStationId, tripId }: AlertSetupProps) 
   return (
     <>
       <ScrollContent>
-        <Card style={styles.introduction}>
-          <IconDisc icon="notifications" size={48} />
-          <View style={styles.introductionText}>
-            <AppText variant="heading">Rest until your stop</AppText>
-            <AppText variant="caption" isMuted>
-              Your phone vibrates one stop ahead, on selected limited expresses.
-            </AppText>
-          </View>
-        </Card>
+        <Introduction />
         <TrainsNotice lineId={line.id} />
         <SectionTitle>Where are you getting off?</SectionTitle>
         {query.isLoading ? <ListSkeleton /> : <DestinationList {...listProps} options={served} />}
@@ -105,6 +98,22 @@ export function AlertSetup({ line, initialStationId, tripId }: AlertSetupProps) 
         onClose={start.reset}
       />
     </>
+  );
+}
+
+/** Left out with large text, where it would push the stations off the screen. */
+function Introduction() {
+  if (useIsLargeText()) return null;
+  return (
+    <Card style={styles.introduction}>
+      <IconDisc icon="notifications" size={48} />
+      <View style={styles.introductionText}>
+        <AppText variant="heading">Rest until your stop</AppText>
+        <AppText variant="caption" isMuted>
+          Your phone vibrates one stop ahead, on selected limited expresses.
+        </AppText>
+      </View>
+    </Card>
   );
 }
 

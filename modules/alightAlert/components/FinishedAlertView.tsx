@@ -5,7 +5,6 @@ import { goBack } from '@/utils/navigation';
 
 import { AlertSteps } from './AlertSteps';
 import { NearestCars } from './NearestCars';
-import { useAlertDispatch } from '../hooks/useAlertDispatch';
 import { describeFailure, describeWarning, type NoticeText } from '../services/alertWording';
 import type { AlightAlert } from '../validation/alertSchema';
 
@@ -19,14 +18,8 @@ function describeOutcome({ failure, warning, destinationName }: AlightAlert): No
 }
 
 export function FinishedAlertView({ alert, onRestart }: { alert: AlightAlert; onRestart(): void }) {
-  const dispatch = useAlertDispatch();
   const isDone = alert.state === 'done';
   const { title, body } = describeOutcome(alert);
-
-  function closeAlert() {
-    goBack();
-    dispatch({ type: 'dismissed' });
-  }
 
   return (
     <ScrollContent>
@@ -34,7 +27,7 @@ export function FinishedAlertView({ alert, onRestart }: { alert: AlightAlert; on
       <EmptyState icon={isDone ? 'flag' : 'notifications-off'} title={title} message={body} />
       {isDone && alert.journey && <NearestCars journey={alert.journey} />}
       {!isDone && <ActionButton label="Set the alert again" onPress={onRestart} />}
-      <ActionButton label="Close" variant={isDone ? 'primary' : 'outline'} onPress={closeAlert} />
+      <ActionButton label="Close" variant={isDone ? 'primary' : 'outline'} onPress={goBack} />
     </ScrollContent>
   );
 }

@@ -11,6 +11,7 @@ import { useRailway } from '@/modules/network/hooks/useRailway';
 import { getStationName } from '@/modules/trains/services/describeLocation';
 import { getMinutesUntil } from '@/utils/formatTime';
 
+import { DestinationHeading } from './DestinationHeading';
 import { StatusStrip, type StatusStripProps } from './StatusStrip';
 import { useLockReadiness } from '../hooks/useLockReadiness';
 import type { LockReadiness } from '../services/lockReadiness';
@@ -54,12 +55,7 @@ export function JourneyCard({ alert, journey: { trip, progress }, isStale }: Jou
     <Card isFlush>
       <View style={[styles.summary, isLargeText && styles.stacked]}>
         <View style={!isLargeText && styles.destination}>
-          <AppText variant="caption" weight="medium" isMuted>
-            Getting off at
-          </AppText>
-          <AppText variant="display" role="heading">
-            {alert.destinationName}
-          </AppText>
+          <DestinationHeading name={alert.destinationName} />
           <View style={styles.train}>
             <TrainTypeBadge trainType={trip.trainType} />
             <AppText variant="caption" isMuted>

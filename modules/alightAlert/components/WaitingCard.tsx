@@ -8,6 +8,7 @@ import { useNowMs } from '@/hooks/useNow';
 import { ScanPulse } from '@/modules/beacons/components/ScanPulse';
 import { useRailway } from '@/modules/network/hooks/useRailway';
 
+import { DestinationHeading } from './DestinationHeading';
 import { StatusStrip, type StatusStripProps } from './StatusStrip';
 import { describeWrongTrain } from '../services/alertWording';
 import { getWaitingDeadlineMs, listVehiclesInRange } from '../services/boarding';
@@ -30,14 +31,7 @@ export function WaitingCard({ alert }: { alert: AlightAlert }) {
   return (
     <Card isFlush>
       <View style={styles.content}>
-        <View>
-          <AppText variant="caption" weight="medium" isMuted isCentred>
-            Getting off at
-          </AppText>
-          <AppText variant="display" role="heading" isCentred>
-            {alert.destinationName}
-          </AppText>
-        </View>
+        <DestinationHeading name={alert.destinationName} isCentred />
         <ScanPulse icon="train" />
         <View aria-live="polite" style={styles.status}>
           <AppText variant="heading" isCentred>

@@ -10,7 +10,7 @@ import {
 } from './notificationPlan';
 import type { StoredAlert } from '../validation/alertSchema';
 
-export interface AlertEnvironment {
+interface AlertEnvironment {
   /** `setState` may return a promise that resolves once the state is on disk. */
   store: { getState(): StoredAlert; setState(change: Partial<StoredAlert>): unknown };
   notifier: LocalNotifier;

@@ -7,7 +7,7 @@ export interface DestinationOption {
   arrivalAt?: string;
 }
 
-export interface DestinationOptions {
+interface DestinationOptions {
   served: DestinationOption[];
   /** No supported train that runs now stops at these, but a later one might. */
   other: DestinationOption[];

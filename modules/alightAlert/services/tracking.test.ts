@@ -95,6 +95,12 @@ describe('on board', () => {
     expect(replay.alert?.state).toBe('onBoard');
   });
 
+  test('cannot be dismissed', async () => {
+    await replay.send({ type: 'dismissed' });
+
+    expect(replay.alert?.state).toBe('onBoard');
+  });
+
   test('resumes after a restart', async () => {
     await replay.restart();
 

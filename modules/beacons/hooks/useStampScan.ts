@@ -7,7 +7,7 @@ import { getErrorCode } from '@/services/api/ApiError';
 
 import { scanForStamp } from '../services/scanForStamp';
 
-export type ScanOutcome =
+type ScanOutcome =
   | { type: 'recognised'; response: StampResponse }
   | { type: 'notFound' }
   | { type: 'failed'; errorCode: string | undefined };

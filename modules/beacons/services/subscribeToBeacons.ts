@@ -4,7 +4,7 @@ import type { BeaconScanner } from '@/services/BeaconScanner';
 
 import { parseEddystoneUid } from './eddystone';
 
-export interface BeaconSighting {
+interface BeaconSighting {
   beaconId: BeaconId;
   rssi: number | null;
 }
