@@ -4,11 +4,16 @@ import path from 'node:path';
 import type { Browser } from 'playwright-core';
 
 const IMAGES_PER_SHEET = 8;
-const SHEET_WIDTH_PX = 1640;
+const SHEET_WIDTH_PX = 1660;
 
 export interface Screenshot {
   file: string;
   width: number;
+}
+
+interface SheetOptions {
+  filePrefix: string;
+  hasCaptions: boolean;
 }
 
 function formatFigure({ file, width }: Screenshot): string {
@@ -20,21 +25,26 @@ function formatFigure({ file, width }: Screenshot): string {
 export async function writeContactSheets(
   browser: Browser,
   screenshots: Screenshot[],
-  filePrefix: string,
+  { filePrefix, hasCaptions }: SheetOptions,
 ): Promise<string[]> {
-  const page = await browser.newPage({ viewport: { width: SHEET_WIDTH_PX, height: 100 } });
+  const page = await browser.newPage({
+    viewport: { width: SHEET_WIDTH_PX, height: 100 },
+    deviceScaleFactor: hasCaptions ? 1 : 2,
+  });
   const files: string[] = [];
   for (let index = 0; index < screenshots.length; index += IMAGES_PER_SHEET) {
     await page.setContent(`<style>
       body { display: inline-flex; flex-wrap: wrap; gap: 16px; margin: 0; padding: 16px;
-        background: #888; font: bold 14px/24px sans-serif }
+        font: bold 14px/24px sans-serif }
       figure { margin: 0 }
+      img { display: block; border-radius: 24px; outline: 1px solid #888 }
+      ${hasCaptions ? 'body { background: #888 }' : 'figcaption { display: none }'}
     </style>${screenshots
       .slice(index, index + IMAGES_PER_SHEET)
       .map(formatFigure)
       .join('')}`);
     const file = `${filePrefix}-${files.length + 1}.png`;
-    await page.locator('body').screenshot({ path: file });
+    await page.locator('body').screenshot({ path: file, omitBackground: true });
     files.push(file);
   }
   await page.close();

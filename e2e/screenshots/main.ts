@@ -19,19 +19,21 @@ const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
 const options = parseCaptureOptions();
 let sharedRailway: TestRailway | undefined;
 
+/** The scene called `name`, or else every scene whose name starts with it. */
+function findScenes(scenes: Scene[], name: string): Scene[] {
+  const matches = scenes.filter((scene) => scene.name.startsWith(name));
+  if (matches.length === 0) throw new Error(`No scene name starts with "${name}".`);
+  const exactMatch = matches.find((scene) => scene.name === name);
+  return exactMatch ? [exactMatch] : matches;
+}
+
 async function loadScenes(): Promise<Scene[]> {
   const modules: { scenes: Scene[] }[] = await Promise.all(
     readdirSync(SCENES_DIRECTORY).map((file) => import(path.join(SCENES_DIRECTORY, file))),
   );
-  const { namePrefixes } = options;
-  const scenes = modules
-    .flatMap((module) => module.scenes)
-    .filter(
-      ({ name }) => !namePrefixes.length || namePrefixes.some((prefix) => name.startsWith(prefix)),
-    );
-  if (scenes.length === 0)
-    throw new Error(`No scene name starts with ${namePrefixes.join(' or ')}.`);
-  return scenes;
+  const scenes = modules.flatMap((module) => module.scenes);
+  if (options.names.length === 0) return scenes;
+  return [...new Set(options.names.flatMap((name) => findScenes(scenes, name)))];
 }
 
 async function captureScene(
@@ -100,6 +102,10 @@ runWithEmulators(async () => {
   console.log(`Wrote ${screenshots.length} screenshots to ${OUTPUT_DIRECTORY}`);
   if (options.sheet) {
     const filePrefix = path.join(OUTPUT_DIRECTORY, options.sheet);
-    console.log((await writeContactSheets(browser.browser, screenshots, filePrefix)).join('\n'));
+    const files = await writeContactSheets(browser.browser, screenshots, {
+      filePrefix,
+      hasCaptions: options.captions,
+    });
+    console.log(files.join('\n'));
   }
 });

@@ -13,6 +13,7 @@ interface Flags extends NetworkSource {
   scheme?: (typeof SCHEMES)[number];
   largeText?: boolean;
   sheet?: string;
+  captions: boolean;
   pixelRatio: string;
   time?: number;
   favourites?: string[];
@@ -21,7 +22,7 @@ interface Flags extends NetworkSource {
 export function parseCaptureOptions() {
   const command = new Command('npm run capture:screenshots --')
     .description('Captures scenes into screenshots/.')
-    .argument('[names...]', 'capture only the scenes whose name starts with one of these')
+    .argument('[names...]', 'scene names, or prefixes of them (default: every scene)')
     .addOption(
       new Option('--width <points>', 'one width (default: 390 and 320)').choices(
         Object.keys(PHONE_SCREENS),
@@ -33,6 +34,7 @@ export function parseCaptureOptions() {
     )
     .option('--large-text', 'approximate 200% text size')
     .option('--sheet <name>', 'also write contact sheets, as <name>-1.png and so on')
+    .option('--no-captions', 'leave the names and background out of the sheets')
     .option('--feed <zip>', 'a GTFS feed in place of the sample', parseFileOption)
     .option('--network <yaml>', "the feed's network file", parseFileOption)
     .option('--time <ISO time>', "the railway's time", parseTimeOption)
@@ -41,7 +43,7 @@ export function parseCaptureOptions() {
   const { width, scheme, pixelRatio, feed, network, time, ...flags } = command.opts<Flags>();
   return {
     ...flags,
-    namePrefixes: command.args,
+    names: command.args,
     widths: width ? [Number(width) as PhoneWidth] : DEFAULT_WIDTHS,
     schemes: scheme ? [scheme] : SCHEMES,
     pixelRatio: Number(pixelRatio),

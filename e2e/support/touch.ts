@@ -22,21 +22,27 @@ export async function dragByTouch(
 ): Promise<void> {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`Cannot drag ${locator}: it is not visible.`);
-  const getTouchPoints = (progress: number) => [
-    {
-      x: (startX ?? box.x + box.width / 2) + deltaX * progress,
-      y: box.y + box.height / 2 + deltaY * progress,
-    },
-  ];
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: getTouchPoints(0),
-  });
+  const originX = startX ?? box.x + box.width / 2;
+  const originY = box.y + box.height / 2;
+  const startedAtMs = Date.now();
+
+  // Explicit timestamps make the gesture's velocity independent of how busy the machine is.
+  async function sendTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', step: number) {
+    const progress = step / STEP_COUNT;
+    const point = { x: originX + deltaX * progress, y: originY + deltaY * progress };
+    const elapsedMs = step === 0 ? 0 : holdMs + step * STEP_INTERVAL_MS;
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [point],
+      timestamp: (startedAtMs + elapsedMs) / 1000,
+    });
+  }
+
+  await sendTouch('touchStart', 0);
   await sleep(holdMs);
   for (let step = 1; step <= STEP_COUNT; step += 1) {
-    const touchPoints = getTouchPoints(step / STEP_COUNT);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     await sleep(STEP_INTERVAL_MS);
+    await sendTouch('touchMove', step);
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await sendTouch('touchEnd', STEP_COUNT);
 }
