@@ -12,6 +12,7 @@ import { SpatialIndex } from './SpatialIndex';
 import { getOppositeNode, type TrackEdge, type TrackGraph, type TrackNode } from './trackGraph';
 
 const NEIGHBOUR_REFRESH_INTERVAL = 25;
+const OCTANT_COUNT = 8;
 const OCTANT_RADIANS = Math.PI / 4;
 /** How many stations on each side of an edge determine its direction. */
 const SMOOTHING_RADIUS = 2;
@@ -40,21 +41,25 @@ function getSmoothedDirection(edge: TrackEdge): Point {
 /** The angle at which `edge` leaves `node`, in octants from 0 to 8. */
 function getLeavingAngle(edge: TrackEdge, node: TrackNode, heading: Point): number {
   const angle = Math.atan2(heading.y, heading.x) / OCTANT_RADIANS;
-  return (angle + (edge.from === node ? 8 : 12)) % 8;
+  const reversal = edge.from === node ? 0 : OCTANT_COUNT / 2;
+  return (angle + reversal + OCTANT_COUNT) % OCTANT_COUNT;
 }
 
-/** Rounds a heading to 45°. Of two edges that leave a junction together, the worse fit turns aside. */
+/** Rounds a heading to 45°. Of two edges leaving a junction together, the worse fit turns aside. */
 function roundToOctant(edge: TrackEdge, getHeading: (edge: TrackEdge) => Point): Point {
   const heading = getHeading(edge);
   const exactOctant = getLeavingAngle(edge, edge.from, heading);
   let octant = Math.round(exactOctant);
   const error = exactOctant - octant;
   for (const node of [edge.from, edge.to].filter(({ edges }) => edges.length > 2)) {
-    const ownOctant = Math.round(getLeavingAngle(edge, node, heading)) % 8;
+    const ownOctant = Math.round(getLeavingAngle(edge, node, heading)) % OCTANT_COUNT;
     for (const sibling of node.edges.filter((other) => other !== edge)) {
       const angle = getLeavingAngle(sibling, node, getHeading(sibling));
       const siblingError = angle - Math.round(angle);
-      if (Math.round(angle) % 8 === ownOctant && Math.abs(error) > Math.abs(siblingError)) {
+      if (
+        Math.round(angle) % OCTANT_COUNT === ownOctant &&
+        Math.abs(error) > Math.abs(siblingError)
+      ) {
         octant += Math.sign(error - siblingError);
       }
     }

@@ -17,9 +17,8 @@ import { StationBrowser } from '@/modules/network/components/StationBrowser';
 import { useRailway } from '@/modules/network/hooks/useRailway';
 import { useStationIdParam } from '@/modules/network/hooks/useStationIdParam';
 import { formatFreshness } from '@/modules/network/services/formatFreshness';
-import { DisruptionNotice } from '@/modules/trains/components/DisruptionNotice';
+import { DisruptionBanner } from '@/modules/status/components/StatusBanner';
 import { PinnedControls } from '@/modules/trains/components/PinnedControls';
-import { useLineDisruption } from '@/modules/trains/hooks/useLineDisruption';
 import { usePreferredLineId } from '@/modules/trains/hooks/usePreferredLineId';
 
 import { LineStrip } from './LineStrip';
@@ -53,7 +52,6 @@ function LinePositions({ line, stationId }: { line: Line; stationId: string | un
   const [isChoosingStation, setIsChoosingStation] = useState(false);
   const query = useScreenQuery(createPositionsQuery(useServices(), line.id));
   const age = useDataAge(query);
-  const disruption = useLineDisruption(line.id);
   const response = query.data?.value;
   const hasFeed = Boolean(response?.observedAt);
 
@@ -92,7 +90,7 @@ function LinePositions({ line, stationId }: { line: Line; stationId: string | un
         {response && age && (
           <PositionsNotice response={response} age={age} stationId={stationId} lineId={line.id} />
         )}
-        <DisruptionNotice status={disruption} />
+        <DisruptionBanner lines={[line]} />
       </PinnedControls>
       {network.lines.length > 1 && <Divider />}
       {response ? (

@@ -10,9 +10,9 @@ import { StationScreen } from '@/modules/network/components/StationScreen';
 import { useRailway } from '@/modules/network/hooks/useRailway';
 import { useServiceDate } from '@/modules/network/hooks/useServiceDate';
 import { getStationLines } from '@/modules/network/services/railway';
-import { DisruptionNotice } from '@/modules/trains/components/DisruptionNotice';
+import { DisruptionBanner } from '@/modules/status/components/StatusBanner';
 import { PinnedControls } from '@/modules/trains/components/PinnedControls';
-import { useLineDisruption } from '@/modules/trains/hooks/useLineDisruption';
+import { useIsLineSuspended } from '@/modules/trains/hooks/useIsLineSuspended';
 import { usePreferredLineId } from '@/modules/trains/hooks/usePreferredLineId';
 import { formatDate } from '@/utils/formatTime';
 
@@ -87,7 +87,7 @@ function StationTimetable({
     dayChoices.find(({ name }) => name === chosenDayName) ??
     dayChoices.find(({ day }) => day.date === today);
   const otherDayChoice = dayChoices.find((choice) => choice !== dayChoice);
-  const disruption = useLineDisruption(lineId);
+  const isSuspended = useIsLineSuspended(lineId);
 
   return (
     <>
@@ -118,14 +118,16 @@ function StationTimetable({
           selectedValue={dayChoice?.name}
           onSelect={setChosenDayName}
         />
-        {dayChoice?.day.date === today && <DisruptionNotice status={disruption} />}
+        {dayChoice?.day.date === today && (
+          <DisruptionBanner lines={lines.filter((line) => line.id === lineId)} />
+        )}
       </PinnedControls>
       <DayTimetableView
         stationId={station.id}
         lineId={lineId}
         direction={direction}
         day={dayChoice?.day}
-        isSuspended={disruption?.state === 'suspended'}
+        isSuspended={isSuspended}
         otherDayAction={
           otherDayChoice && {
             label: `Show ${otherDayChoice.name} trains`,

@@ -15,14 +15,14 @@ import { RailwayScreen } from '@/modules/network/components/RailwayScreen';
 import { useRailway } from '@/modules/network/hooks/useRailway';
 import { useServiceDate } from '@/modules/network/hooks/useServiceDate';
 import { formatFreshness } from '@/modules/network/services/formatFreshness';
+import { DisruptionBanner } from '@/modules/status/components/StatusBanner';
 import { ApiError } from '@/services/api/ApiError';
 import { formatDate } from '@/utils/formatTime';
 import { goBack } from '@/utils/navigation';
 
-import { DisruptionNotice } from './DisruptionNotice';
 import { TrainStopsCard } from './TrainStopsCard';
 import { TrainSummaryCard } from './TrainSummaryCard';
-import { useLineDisruption } from '../hooks/useLineDisruption';
+import { useIsLineSuspended } from '../hooks/useIsLineSuspended';
 import { useTrip } from '../hooks/useTrip';
 
 const TITLE = 'Train';
@@ -103,17 +103,18 @@ function TrainView() {
 }
 
 function RunningTrain({ trip, stationId, age }: { trip: Trip; stationId?: string; age: DataAge }) {
-  const disruption = useLineDisruption(trip.lineId);
+  const isSuspended = useIsLineSuspended(trip.lineId);
+  const lines = useRailway().network.lines.filter((line) => line.id === trip.lineId);
   const isStale = age.freshness === 'stale';
   return (
     <>
       <DataAgeNotice age={age} />
-      <DisruptionNotice status={disruption} />
+      <DisruptionBanner lines={lines} />
       <TrainSummaryCard
         trip={trip}
         stationId={stationId}
         isStale={isStale}
-        isSuspended={disruption?.state === 'suspended'}
+        isSuspended={isSuspended}
       />
       <TrainStopsCard trip={trip} stationId={stationId} isStale={isStale} />
       {trip.state !== 'cancelled' && <AlertEntry lineIds={[trip.lineId]} tripId={trip.tripId} />}
