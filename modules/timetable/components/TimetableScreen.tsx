@@ -11,8 +11,8 @@ import { useRailway } from '@/modules/network/hooks/useRailway';
 import { useServiceDate } from '@/modules/network/hooks/useServiceDate';
 import { getStationLines } from '@/modules/network/services/railway';
 import { DisruptionBanner } from '@/modules/status/components/StatusBanner';
+import { useSuspendedLineIds } from '@/modules/status/hooks/useSuspendedLineIds';
 import { PinnedControls } from '@/modules/trains/components/PinnedControls';
-import { useIsLineSuspended } from '@/modules/trains/hooks/useIsLineSuspended';
 import { usePreferredLineId } from '@/modules/trains/hooks/usePreferredLineId';
 import { formatDate } from '@/utils/formatTime';
 
@@ -87,7 +87,7 @@ function StationTimetable({
     dayChoices.find(({ name }) => name === chosenDayName) ??
     dayChoices.find(({ day }) => day.date === today);
   const otherDayChoice = dayChoices.find((choice) => choice !== dayChoice);
-  const isSuspended = useIsLineSuspended(lineId);
+  const isSuspended = useSuspendedLineIds().includes(lineId);
 
   return (
     <>

@@ -16,13 +16,13 @@ import { useRailway } from '@/modules/network/hooks/useRailway';
 import { useServiceDate } from '@/modules/network/hooks/useServiceDate';
 import { formatFreshness } from '@/modules/network/services/formatFreshness';
 import { DisruptionBanner } from '@/modules/status/components/StatusBanner';
+import { useSuspendedLineIds } from '@/modules/status/hooks/useSuspendedLineIds';
 import { ApiError } from '@/services/api/ApiError';
 import { formatDate } from '@/utils/formatTime';
 import { goBack } from '@/utils/navigation';
 
 import { TrainStopsCard } from './TrainStopsCard';
 import { TrainSummaryCard } from './TrainSummaryCard';
-import { useIsLineSuspended } from '../hooks/useIsLineSuspended';
 import { useTrip } from '../hooks/useTrip';
 
 const TITLE = 'Train';
@@ -103,7 +103,7 @@ function TrainView() {
 }
 
 function RunningTrain({ trip, stationId, age }: { trip: Trip; stationId?: string; age: DataAge }) {
-  const isSuspended = useIsLineSuspended(trip.lineId);
+  const isSuspended = useSuspendedLineIds().includes(trip.lineId);
   const lines = useRailway().network.lines.filter((line) => line.id === trip.lineId);
   const isStale = age.freshness === 'stale';
   return (
