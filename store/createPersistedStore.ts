@@ -15,7 +15,10 @@ interface PersistedStoreOptions<State> {
   migrate?: (storedState: unknown, storedVersion: number) => unknown;
 }
 
-/** A zustand store of plain data, kept on the device. It is hydrated before the first render. */
+/**
+ * A zustand store of plain data, kept on the device. It is hydrated before the first render.
+ * `setState` resolves with whether the state reached storage.
+ */
 export function createPersistedStore<State extends object>({
   name,
   version,

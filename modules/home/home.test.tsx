@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Dimensions } from 'react-native';
 
 import { createErrorResponse, FakeResponse, neverRespond } from '@/dev/testing/FakeRiderApi';
 import { createDeparture, createStatus, TEST_NETWORK } from '@/dev/testing/railwayFixture';
@@ -94,6 +95,24 @@ describe('departures', () => {
 
     expect(screen.getByText(/no longer in the timetable/)).toBeOnTheScreen();
     expect(await AsyncStorage.getItem('state:favourites')).toContain('sakuragaoka');
+  });
+});
+
+describe('at 200% text', () => {
+  beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } }));
+
+  test('no time or destination is limited to a number of lines', async () => {
+    await openHome();
+
+    const texts = screen.getAllByText(/^(\d\d:\d\d|Minato Central|Takamine)$/);
+
+    expect(new Set(texts.map((text) => text.props.numberOfLines))).toEqual(new Set([undefined]));
+  });
+
+  test('the tray starts closed, so that it does not cover the trains', async () => {
+    await openHome();
+
+    expect(screen.getByRole('button', { name: 'Open menu' })).toBeOnTheScreen();
   });
 });
 

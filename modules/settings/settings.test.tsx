@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
@@ -178,5 +179,15 @@ describe('wallpaper', () => {
 
     expect([getFileName(), listStoredFileNames()]).toEqual([fileName, [fileName]]);
     expect(screen.getByText("Couldn't save the wallpaper")).toBeOnTheScreen();
+  });
+
+  test('a failure to store the new file name keeps it', async () => {
+    const fileName = await setWallpaper();
+    const diskFull = new Error('Disk full');
+    AsyncStorage.setItem.mockRejectedValueOnce(diskFull).mockRejectedValueOnce(diskFull);
+
+    await setWallpaper();
+
+    expect([getFileName(), listStoredFileNames()]).toEqual([fileName, [fileName]]);
   });
 });

@@ -15,7 +15,8 @@ let rows = new Map<string, string>();
 let failureHandlers: WriteFailureHandlers | undefined;
 const loadListeners: (() => void)[] = [];
 
-async function writeRow(key: string): Promise<void> {
+/** Resolves with whether the row was written. */
+async function writeRow(key: string): Promise<boolean> {
   // Reads `rows` at each attempt, so a retry never overwrites a later value.
   const write = () => {
     const value = rows.get(key);
@@ -26,8 +27,10 @@ async function writeRow(key: string): Promise<void> {
       await failureHandlers?.freeSpace();
       await write();
     });
+    return true;
   } catch (error) {
     failureHandlers?.reportFailure(error);
+    return false;
   }
 }
 
@@ -38,9 +41,9 @@ async function writeRow(key: string): Promise<void> {
 export const deviceStateStorage: StateStorage = {
   getItem: (name) => rows.get(KEY_PREFIX + name) ?? null,
   async setItem(name, value) {
-    if (!failureHandlers) return;
+    if (!failureHandlers) return false;
     rows.set(KEY_PREFIX + name, value);
-    await writeRow(KEY_PREFIX + name);
+    return writeRow(KEY_PREFIX + name);
   },
   async removeItem(name) {
     rows.delete(KEY_PREFIX + name);

@@ -48,7 +48,12 @@ export const scenes: Scene[] = [
   { name: 'home', path: '/', favourites },
   { name: 'home-delayed', path: '/', favourites, railway: {}, act: disruptLines },
   { name: 'home-interchange', path: '/', favourites: ['shiomi', 'wakaba'] },
-  { name: 'home-tray-closed', path: '/', favourites, act: (phone) => phone.tap('Close menu') },
+  {
+    name: 'home-tray-closed',
+    path: '/',
+    favourites,
+    storedState: { tray: { version: 1, state: { trayOpen: false } } },
+  },
   { name: 'home-offline', path: '/', favourites, railway: {}, act: createOfflineAction(6) },
   {
     name: 'home-offline-next-day',

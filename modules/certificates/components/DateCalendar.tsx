@@ -58,7 +58,7 @@ export function DateCalendar(props: DateChoiceProps) {
 
 const styles = StyleSheet.create({
   // Seven 44-point days fit a 320-point screen only with the padding taken back.
-  calendar: { gap: 2, marginHorizontal: -SPACING.lg },
-  week: { flexDirection: 'row', justifyContent: 'center', gap: 2 },
+  calendar: { gap: 2, marginHorizontal: -SPACING.md },
+  week: { flexDirection: 'row', justifyContent: 'center' },
   day: { flex: 1, maxWidth: 50 },
 });

@@ -16,10 +16,10 @@ import { FavouritesSync } from './FavouritesSync';
 import { HomeScroll, homeStyles } from './HomeScroll';
 import { LauncherTray } from './LauncherTray';
 import { StationPager } from './StationPager';
-import { useTrayStore } from '../store/useTrayStore';
+import { useIsTrayOpen } from '../hooks/useIsTrayOpen';
 
 export function HomeScreen() {
-  const isTrayOpen = useTrayStore((state) => state.trayOpen);
+  const isTrayOpen = useIsTrayOpen();
   return (
     <View style={styles.fill}>
       {!isTrayOpen && <Wallpaper />}

@@ -11,7 +11,8 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { TrayButtons } from './TrayButtons';
-import { setTrayOpen, useTrayStore } from '../store/useTrayStore';
+import { useIsTrayOpen } from '../hooks/useIsTrayOpen';
+import { setTrayOpen } from '../store/useTrayStore';
 
 const MAX_HEIGHT_RATIO = 0.32;
 /** The buttons cover this much of the handle while the tray is open. */
@@ -23,7 +24,7 @@ export function LauncherTray() {
   const { colours } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const isOpen = useTrayStore((state) => state.trayOpen);
+  const isOpen = useIsTrayOpen();
   const [buttonsHeight, setButtonsHeight] = useState(ESTIMATED_BUTTONS_HEIGHT);
   const openHeight = Math.min(buttonsHeight, windowHeight * MAX_HEIGHT_RATIO);
 

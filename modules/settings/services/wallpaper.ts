@@ -26,9 +26,11 @@ async function replaceWallpaperFile(
   fileName: string | null,
 ): Promise<void> {
   const previousFileName = useWallpaperStore.getState().fileName;
-  await useWallpaperStore.setState({ fileName });
-  if (previousFileName === null) return;
+  const isStored = await useWallpaperStore.setState({ fileName });
+  if (!isStored) useWallpaperStore.setState({ fileName: previousFileName });
+  const unusedFileName = isStored ? previousFileName : fileName;
+  if (unusedFileName === null) return;
   await photoLibrary
-    .removeWallpaper(previousFileName)
+    .removeWallpaper(unusedFileName)
     .catch((error: unknown) => crashReporter.recordError(error, 'Deleting a wallpaper file'));
 }
