@@ -71,6 +71,12 @@ async function checkFunctionsPackage(): Promise<void> {
 runScript(async () => {
   await checkFunctionsPackage();
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await runExpo(['export', ...platformOptions, '--source-maps', '--output-dir', EXPORT_DIRECTORY]);
+  await runExpo(REPOSITORY_ROOT, [
+    'export',
+    ...platformOptions,
+    '--source-maps',
+    '--output-dir',
+    EXPORT_DIRECTORY,
+  ]);
   PLATFORMS.forEach(checkPhoneBundle);
 });

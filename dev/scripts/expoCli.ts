@@ -6,8 +6,13 @@ const EXPO_CLI = require.resolve('expo/bin/cli');
 /** No command of ours needs Expo's servers. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export function runExpo(cliArguments: string[], environment: Record<string, string> = {}) {
+export function runExpo(
+  projectDirectory: string,
+  cliArguments: string[],
+  environment: Record<string, string> = {},
+): Promise<void> {
   return runProgram(`expo ${cliArguments[0]}`, [process.execPath, EXPO_CLI, ...cliArguments], {
+    cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
   });
 }
@@ -15,9 +20,8 @@ export function runExpo(cliArguments: string[], environment: Record<string, stri
 /** Builds the dev project for the browser harness, unless E2E_APP_URL names a running Metro. */
 export async function exportWebApp(): Promise<void> {
   if (process.env.E2E_APP_URL) return;
-  await runExpo([
+  await runExpo(DEV_PROJECT_DIRECTORY, [
     'export',
-    DEV_PROJECT_DIRECTORY,
     '--platform',
     'web',
     '--output-dir',

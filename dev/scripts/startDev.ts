@@ -34,11 +34,17 @@ function printSummary(options: DevOptions, host: string, { release, warnings }: 
 }
 
 function runMetro(options: DevOptions, host: string): Promise<void> {
-  const cliArguments = ['start', DEV_PROJECT_DIRECTORY, '--dev-client', '--port', `${METRO_PORT}`];
-  const environment = { EXPO_PUBLIC_BACKEND_HOST: host, REACT_NATIVE_PACKAGER_HOSTNAME: host };
-  if (options.lan) return runExpo([...cliArguments, '--lan'], environment);
-  // Headless, Expo CLI neither advertises itself on the network nor downloads its debugger.
-  return runExpo([...cliArguments, '--localhost'], { ...environment, EXPO_UNSTABLE_HEADLESS: '1' });
+  const hostOption = options.lan ? '--lan' : '--localhost';
+  return runExpo(
+    DEV_PROJECT_DIRECTORY,
+    ['start', '--dev-client', hostOption, '--port', `${METRO_PORT}`],
+    {
+      EXPO_PUBLIC_BACKEND_HOST: host,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      // Headless, Expo CLI neither advertises itself on the network nor downloads its debugger.
+      ...(!options.lan && { EXPO_UNSTABLE_HEADLESS: '1' }),
+    },
+  );
 }
 
 runScript(async () => {

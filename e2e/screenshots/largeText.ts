@@ -1,21 +1,34 @@
 import type { Page } from 'playwright-core';
 
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
 /**
- * Doubles the size of all text but icons. react-native-web ignores the system's text size, so this
- * approximates it: `maxFontSizeMultiplier` has no effect.
+ * Scales text as a phone does, which react-native-web does not. The DOM has no trace of
+ * `allowFontScaling` or `maxFontSizeMultiplier`, so they are read from each element's React fiber.
  */
-export async function doubleTextSize(page: Page): Promise<void> {
-  await page.evaluate(() => {
+export async function scaleText(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((requestedScale) => {
     const elements = document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input');
     // All sizes are read before any is written, because nested text inherits its size.
     const sizes = [...elements].map((element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontFamily, fontSize, lineHeight };
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight };
     });
-    for (const { element, fontFamily, fontSize, lineHeight } of sizes) {
-      if (/ionicons/i.test(fontFamily)) continue;
-      element.style.fontSize = `calc(${fontSize} * 2)`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * 2)`;
+    for (const { element, fontSize, lineHeight } of sizes) {
+      let fiber: Fiber | null = Object.entries(element).find(([key]) =>
+        key.startsWith('__reactFiber'),
+      )?.[1];
+      let maxScale: number | undefined;
+      for (; fiber && maxScale === undefined; fiber = fiber.return) {
+        const props = fiber.memoizedProps;
+        maxScale = props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier;
+      }
+      const scale = Math.min(requestedScale, maxScale || Infinity);
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
     }
-  });
+  }, fontScale);
 }

@@ -7,12 +7,13 @@ import { REPOSITORY_ROOT } from '@/dev/scripts/paths';
 import { addCleanup } from '@/dev/scripts/runScript';
 
 import { type Screenshot, writeContactSheets } from './contactSheet';
-import { doubleTextSize } from './largeText';
+import { scaleText } from './largeText';
 import { parseCaptureOptions } from './options';
 import type { Scene } from './Scene';
 import { PhoneBrowser, type PhoneWidth } from '../support/PhoneBrowser';
 import { startTestRailway, type TestRailway } from '../support/TestRailway';
 
+const LARGE_FONT_SCALE = 2;
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'screenshots');
 
@@ -48,13 +49,13 @@ async function captureScene(
     favourites,
     width,
     pixelRatio: options.pixelRatio,
-    fontScale: options.largeText ? 2 : 1,
+    fontScale: options.largeText ? LARGE_FONT_SCALE : 1,
   });
   const screenshots: Screenshot[] = [];
   try {
     await scene.act?.(phone);
     await phone.waitUntilIdle();
-    if (options.largeText) await doubleTextSize(phone.page);
+    if (options.largeText) await scaleText(phone.page, LARGE_FONT_SCALE);
     for (const colorScheme of options.schemes) {
       await phone.page.emulateMedia({ colorScheme });
       await phone.waitUntilIdle();
