@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { ErrorResponse } from '@ekimae/contract/errors';
 import { SERVER_TIME_HEADER } from '@ekimae/contract/headers';
 import compression from 'compression';
@@ -18,6 +20,7 @@ interface ApiOptions {
 export function createApi(context: BackendContext, options: ApiOptions): Express {
   const app = express();
   app.disable('x-powered-by');
+  app.use(createRequestQueue());
   app.use(cors({ exposedHeaders: [SERVER_TIME_HEADER, 'retry-after'], maxAge: 3600 }));
   app.use(compression({ threshold: 256 }));
   app.use((_request, response, next) => {
@@ -35,6 +38,19 @@ export function createApi(context: BackendContext, options: ApiOptions): Express
   });
   app.use(createErrorHandler(context.logger));
   return app;
+}
+
+/**
+ * Starts one request per turn of the event loop. Node accepts one connection per turn, so turns that
+ * handle every waiting request would keep new connections, and Firestore's replies, waiting under load.
+ */
+function createRequestQueue(): RequestHandler {
+  let lastTurn: Promise<void> = Promise.resolve();
+  return async (_request, _response, next) => {
+    lastTurn = lastTurn.then(() => setImmediate());
+    await lastTurn;
+    next();
+  };
 }
 
 /** Cloud Functions parses the body before Express runs, so the parsers' limits do not apply there. */

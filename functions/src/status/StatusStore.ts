@@ -8,6 +8,7 @@ import { type DocumentReference, type DocumentSnapshot, Timestamp } from 'fireba
 import type { BackendContext } from '../context';
 import { CachedValue, type Loaded } from '../storage/CachedValue';
 
+export const STATUS_DOCUMENT_PATH = 'serviceStatus/current';
 export const STATUS_CHANGES_COLLECTION = 'statusChanges';
 
 const FORMAT_VERSION = 1;
@@ -31,7 +32,7 @@ export class StatusStore {
   private readonly cache: CachedValue<ServiceStatus[]>;
 
   constructor(private readonly context: BackendContext) {
-    this.document = context.firestore.doc('serviceStatus/current');
+    this.document = context.firestore.doc(STATUS_DOCUMENT_PATH);
     this.cache = new CachedValue(context, 'the service status', async () =>
       readStatuses(await this.document.get()),
     );
