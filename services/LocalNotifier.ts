@@ -18,9 +18,13 @@ export interface LocalNotifier {
   /** True on Android 12 and later, where the app cannot read the setting's current value. */
   readonly needsExactAlarmSetting: boolean;
 
-  getPermission(): Promise<NotificationPermission>;
+  /**
+   * Also `denied` when the rider has turned `channel` off, or has silenced `alightAlert`, which
+   * stops its vibration too.
+   */
+  getPermission(channel: NotificationChannel): Promise<NotificationPermission>;
   /** Shows the system prompt if the permission is `undetermined`. */
-  requestPermission(): Promise<NotificationPermission>;
+  requestPermission(channel: NotificationChannel): Promise<NotificationPermission>;
   /** Opens the app's page in the system settings. */
   openPermissionSettings(): Promise<void>;
   /** Resolves when the rider returns from the "Alarms & reminders" setting. */

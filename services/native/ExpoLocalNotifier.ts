@@ -12,8 +12,8 @@ import type {
 } from '../LocalNotifier';
 
 const FIRST_EXACT_ALARM_API_LEVEL = 31;
-/** iOS rejects a trigger whose time has passed when the native call runs. */
-const MIN_SCHEDULE_DELAY_MS = 1_000;
+/** iOS rounds a trigger down to the second, and rejects it if that time has passed. */
+const MIN_SCHEDULE_DELAY_MS = 2_000;
 
 const ANDROID_CHANNELS: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
   disruption: {
@@ -51,19 +51,24 @@ export class ExpoLocalNotifier implements LocalNotifier {
     });
   }
 
-  async getPermission(): Promise<NotificationPermission> {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undetermined' : 'denied';
+  async getPermission(channel: NotificationChannel): Promise<NotificationPermission> {
+    const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+    if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+    const { NONE, DEFAULT } = Notifications.AndroidImportance;
+    const androidChannel =
+      Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(channel) : null;
+    const importance = androidChannel?.importance ?? DEFAULT;
+    const isSilent = importance < DEFAULT || ios?.allowsSound === false;
+    return importance === NONE || (isSilent && channel === 'alightAlert') ? 'denied' : 'granted';
   }
 
-  async requestPermission(): Promise<NotificationPermission> {
+  async requestPermission(channel: NotificationChannel): Promise<NotificationPermission> {
     // Android shows its prompt only to an app that has a channel.
     await createChannels();
     const { granted } = await Notifications.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
     });
-    return granted ? 'granted' : 'denied';
+    return granted ? this.getPermission(channel) : 'denied';
   }
 
   async openPermissionSettings(): Promise<void> {
@@ -77,11 +82,14 @@ export class ExpoLocalNotifier implements LocalNotifier {
   }
 
   async show(notification: LocalNotification): Promise<void> {
+    // On Android, showing a notification at once leaves the alarm of the same id pending.
+    await this.cancel(notification.id);
     await this.submit(notification, { channelId: notification.channel });
   }
 
   async schedule(notification: LocalNotification, triggerAtMs: number): Promise<void> {
     if (triggerAtMs < Date.now() + MIN_SCHEDULE_DELAY_MS) return this.show(notification);
+    // The system replaces the pending notification in one step, so a failure keeps the old one.
     await this.submit(notification, {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: triggerAtMs,
@@ -111,8 +119,6 @@ export class ExpoLocalNotifier implements LocalNotifier {
     trigger: Notifications.NotificationTriggerInput,
   ): Promise<void> {
     await createChannels();
-    // On Android, showing a notification at once leaves the alarm of the same id pending.
-    await this.cancel(id);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {

@@ -14,7 +14,7 @@ import { ExpoPhotoLibrary } from './ExpoPhotoLibrary';
 import { ExpoRemoteMessaging } from './ExpoRemoteMessaging';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
   AndroidNotificationVisibility: { PUBLIC: 1 },
   BackgroundNotificationTaskResult: { NewData: 0, NoData: 1 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -23,6 +23,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   registerTaskAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -82,17 +83,30 @@ describe('ExpoLocalNotifier', () => {
   ])('maps the permission %j to %s', async (response, expected) => {
     notifications.getPermissionsAsync.mockResolvedValue(response);
 
-    await expect(new ExpoLocalNotifier().getPermission()).resolves.toBe(expected);
+    await expect(new ExpoLocalNotifier().getPermission('disruption')).resolves.toBe(expected);
+  });
+
+  test.each([
+    ['alightAlert', 'denied'],
+    ['disruption', 'granted'],
+  ])('with its sound turned off, the %s channel is %s', async (channel, expected) => {
+    const ios = Platform.select({ ios: { allowsSound: false } });
+    notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: true, ios });
+    notifications.getNotificationChannelAsync.mockResolvedValueOnce({
+      importance: Notifications.AndroidImportance.LOW,
+    });
+
+    await expect(new ExpoLocalNotifier().getPermission(channel)).resolves.toBe(expected);
   });
 
   test('creates the channels before the prompt, on Android only', async () => {
     let channelIds;
     notifications.requestPermissionsAsync.mockImplementation(async () => {
       channelIds = notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
-      return { granted: true };
+      return { granted: false };
     });
 
-    await new ExpoLocalNotifier().requestPermission();
+    await new ExpoLocalNotifier().requestPermission('disruption');
 
     expect(channelIds).toEqual(Platform.OS === 'android' ? ['disruption', 'alightAlert'] : []);
   });
@@ -107,6 +121,12 @@ describe('ExpoLocalNotifier', () => {
       content: { sound: true, interruptionLevel: 'timeSensitive', data: { route: '/alert' } },
       trigger: { type: 'date', date: triggerAtMs, channelId: 'alightAlert' },
     });
+  });
+
+  test('never cancels the pending notification in order to move it', async () => {
+    await new ExpoLocalNotifier().schedule(alert, Date.now() + 60_000);
+
+    expect(notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
   });
 
   test('shows a notification at once when its time has passed', async () => {

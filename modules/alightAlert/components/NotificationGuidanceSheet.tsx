@@ -6,7 +6,8 @@ import { useNotificationPermission } from '@/modules/push/hooks/useNotificationP
 const GUIDANCE: Guidance = {
   icon: 'notifications',
   title: 'Allow notifications',
-  message: "The warning comes as a notification, so an alert can't start without them.",
+  message:
+    "The warning comes as a notification, so an alert can't start if they are off or silent.",
   steps: ['Open settings, then Notifications.', 'Allow notifications, with sound.'],
 };
 
@@ -17,7 +18,7 @@ interface NotificationGuidanceSheetProps {
 
 export function NotificationGuidanceSheet({ isVisible, onClose }: NotificationGuidanceSheetProps) {
   const { notifier } = useServices();
-  const { permission } = useNotificationPermission();
+  const { permission } = useNotificationPermission('alightAlert');
   return (
     <GuidanceSheet
       isVisible={isVisible && permission !== 'granted'}

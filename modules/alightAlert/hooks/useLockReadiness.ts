@@ -13,7 +13,7 @@ export function useIsExactAlarmUnconfirmed(): boolean {
 
 export function useLockReadiness(): LockReadiness {
   const stored = useAlertStore();
-  const { permission } = useNotificationPermission();
+  const { permission } = useNotificationPermission('alightAlert');
   // The permission was granted when the alert started, so it counts as granted until it is read.
   const canNotify = (permission ?? 'granted') === 'granted';
   const isExactAlarmUnconfirmed = useIsExactAlarmUnconfirmed();

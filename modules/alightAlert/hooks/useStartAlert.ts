@@ -16,7 +16,7 @@ type StartResult = 'started' | 'needsBluetooth' | 'needsNotifications';
 export function useStartAlert() {
   const { crashReporter } = useServices();
   const { requestAccess } = useBluetoothStatus();
-  const { requestPermission } = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission('alightAlert');
   const dispatch = useAlertDispatch();
 
   return useMutation({

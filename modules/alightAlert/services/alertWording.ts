@@ -71,10 +71,11 @@ export function describeSuspension(destinationName: string): NoticeText {
   };
 }
 
+/** Opening the app schedules the estimate again for a late train, so the text asks for a tap. */
 export function describeEstimate(destinationName: string): NoticeText {
   return {
     title: `${destinationName} should be the next stop`,
-    body: 'This is an estimate. Check the display on board, and get ready to get off.',
+    body: 'This is an estimate. Get ready to get off, and tap to check if your train is late.',
   };
 }
 

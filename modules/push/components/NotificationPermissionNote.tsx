@@ -7,7 +7,7 @@ import { selectHasSubscriptions, usePushStore } from '../store/usePushStore';
 /** Renders nothing while notifications are allowed, or before the first opt-in asks for them. */
 export function NotificationPermissionNote() {
   const { notifier } = useServices();
-  const { permission, requestPermission } = useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission('disruption');
   const hasSubscriptions = usePushStore(selectHasSubscriptions);
   const canPrompt = permission === 'undetermined' && hasSubscriptions;
   if (permission !== 'denied' && !canPrompt) return null;

@@ -14,7 +14,7 @@ import {
 /** A change is stored at once. `PushEffects` sends it to the gateway. */
 export function useLineSubscription(line: Pick<Line, 'id' | 'name'>) {
   const { clock } = useServices();
-  const { requestPermission } = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission('disruption');
   const isSubscribed = usePushStore((state) => findSubscription(state, line.id) !== undefined);
 
   function setSubscribed(shouldSubscribe: boolean): void {

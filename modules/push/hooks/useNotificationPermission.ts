@@ -1,23 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/useServices';
-import type { NotificationPermission } from '@/services/LocalNotifier';
-
-const PERMISSION_KEY = ['notificationPermission'] as const;
+import type { NotificationChannel, NotificationPermission } from '@/services/LocalNotifier';
 
 /** `permission` is undefined until first read, and is read again on each return to the foreground. */
-export function useNotificationPermission() {
+export function useNotificationPermission(channel: NotificationChannel) {
   const { notifier, queryClient } = useServices();
+  const queryKey = ['notificationPermission', channel];
   const { data: permission } = useQuery({
-    queryKey: PERMISSION_KEY,
-    queryFn: () => notifier.getPermission(),
+    queryKey,
+    queryFn: () => notifier.getPermission(channel),
     networkMode: 'always',
   });
 
   async function requestPermission(): Promise<NotificationPermission> {
-    const result = await notifier.requestPermission();
-    await queryClient.cancelQueries({ queryKey: PERMISSION_KEY });
-    queryClient.setQueryData(PERMISSION_KEY, result);
+    const result = await notifier.requestPermission(channel);
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, result);
     return result;
   }
 

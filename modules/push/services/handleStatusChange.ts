@@ -30,7 +30,7 @@ export async function handleStatusChange(services: Services, status: ServiceStat
   if (!subscription || isOutdated(status, subscription, clock.getNowMs())) return;
   advanceSubscription(status.lineId, Date.parse(status.updatedAt));
   if (isQuietTime(state.quietHours, deviceClock.getNowMs())) return;
-  if ((await notifier.getPermission()) !== 'granted') return;
+  if ((await notifier.getPermission('disruption')) !== 'granted') return;
   await notifier.show({
     // One id per line, so that a change replaces the notification that it makes wrong.
     id: `status-${status.lineId}`,
