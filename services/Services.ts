@@ -24,7 +24,8 @@ import { ResponseCache } from './storage/ResponseCache';
 export interface FirebaseSettings {
   options: FirebaseOptions;
   authEmulatorUrl?: string;
-  getAuthPersistence(): Persistence;
+  /** Asynchronous, so that an entry point need not load the Firebase SDK at launch. */
+  getAuthPersistence(): Persistence | Promise<Persistence>;
 }
 
 /** What an entry point supplies. */
@@ -75,7 +76,7 @@ export function createServices<EntryAdapters extends Adapters>(
   return {
     ...adapters,
     cache,
-    queryClient: createQueryClient(),
+    queryClient: createQueryClient(cache),
     clock: {
       getNowMs: () => adapters.deviceClock.getNowMs() + useClockOffsetStore.getState().offsetMs,
     },

@@ -18,7 +18,7 @@ interface CachedQueryOptions<Value> {
 
 /** A query that starts from its stored copy, and stores each good response. */
 export function createCachedQuery<Value>(
-  { cache, clock, queryClient }: Services,
+  { cache, clock }: Services,
   { queryKey, schema, fetchValue, staleTimeMs }: CachedQueryOptions<Value>,
 ) {
   let stored: Fetched<Value> | undefined;
@@ -29,13 +29,9 @@ export function createCachedQuery<Value>(
     // react-query measures staleness by the phone's clock.
     initialDataUpdatedAt: () => stored && Date.now() - (clock.getNowMs() - stored.fetchedAtMs),
     async queryFn(): Promise<Fetched<Value>> {
-      const query = queryClient.getQueryCache().find({ queryKey });
-      const fetched = { value: await fetchValue(), fetchedAtMs: clock.getNowMs() };
-      // A query that was removed meanwhile, as at sign-out, must not be stored again.
-      if (queryClient.getQueryCache().find({ queryKey }) === query)
-        void cache.write(queryKey, fetched);
-      return fetched;
+      return { value: await fetchValue(), fetchedAtMs: clock.getNowMs() };
     },
+    meta: { isStored: true },
   });
 }
 

@@ -1,10 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { ApiError } from './ApiError';
+import type { CacheKey, Fetched, ResponseCache } from '../storage/ResponseCache';
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(cache: ResponseCache): QueryClient {
   // The default reachability check polls a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
@@ -19,6 +20,12 @@ export function createQueryClient(): QueryClient {
     return () => subscription.remove();
   });
   return new QueryClient({
+    queryCache: new QueryCache({
+      // Not called for a query that was cancelled or removed meanwhile, as at sign-out.
+      onSuccess(data, { meta, queryKey }) {
+        if (meta?.isStored) void cache.write(queryKey as CacheKey, data as Fetched<unknown>);
+      },
+    }),
     defaultOptions: {
       queries: {
         retry: (failureCount, error) =>

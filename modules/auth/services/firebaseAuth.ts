@@ -7,10 +7,9 @@ let auth: Auth | undefined;
 
 /** Starts Firebase on first use, and resolves once it has restored the stored user. */
 export async function loadAuth(settings: FirebaseSettings): Promise<Auth> {
+  const persistence = await settings.getAuthPersistence();
   if (!auth) {
-    auth = initializeAuth(initializeApp(settings.options), {
-      persistence: settings.getAuthPersistence(),
-    });
+    auth = initializeAuth(initializeApp(settings.options), { persistence });
     if (settings.authEmulatorUrl) {
       connectAuthEmulator(auth, settings.authEmulatorUrl, { disableWarnings: true });
     }
