@@ -2,7 +2,6 @@ import { systemClock } from '@ekimae/contract/clock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import routeMap from '@/assets/routeMap.json';
@@ -20,6 +19,7 @@ import { ExpoPhotoLibrary } from '@/services/native/ExpoPhotoLibrary';
 import { ExpoRemoteMessaging } from '@/services/native/ExpoRemoteMessaging';
 import { fileImageStore } from '@/services/native/fileImageStore';
 import { GoogleMap } from '@/services/native/GoogleMap';
+import { syncSystemAppearance } from '@/services/native/syncSystemAppearance';
 import { createServices } from '@/services/Services';
 
 const config = parseAppConfig(Constants.expoConfig?.extra);
@@ -30,7 +30,8 @@ const services = createServices({
   firebase: {
     options: { apiKey: config.firebaseApiKey, projectId: config.firebaseProjectId },
     authEmulatorUrl: config.authEmulatorUrl,
-    getAuthPersistence: () => getReactNativePersistence(AsyncStorage),
+    getAuthPersistence: async () =>
+      (await import('firebase/auth')).getReactNativePersistence(AsyncStorage),
   },
   deviceClock: systemClock,
   crashReporter: consoleCrashReporter,
@@ -46,5 +47,6 @@ const services = createServices({
   routeMap,
 });
 
+syncSystemAppearance();
 registerBackgroundTasks(services);
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Appearance, Text } from 'react-native';
 
 import { TestApp } from '@/dev/testing/TestApp';
 import { useNowMs } from '@/hooks/useNow';
 import { addFavourite, useFavouritesStore } from '@/modules/favourites/store/useFavouritesStore';
+import { createStatusQuery, STATUS_KEY } from '@/modules/status/services/statusQuery';
+import { syncSystemAppearance } from '@/services/native/syncSystemAppearance';
+import { selectSchemePreference } from '@/store/useAppearanceStore';
 import { useToastStore } from '@/store/useToastStore';
 
 import { AppProviders } from './components/AppProviders';
@@ -65,6 +68,28 @@ test('a clock tick re-renders only the component that shows time', async () => {
   await app.advanceTime(5_000);
 
   expect(renderCounts).toEqual({ clock: 2, parent: 1 });
+});
+
+test('the response to a cancelled request is not stored', async () => {
+  const app = await renderInApp(null);
+  const { cache, queryClient } = app.services;
+  void queryClient.prefetchQuery(createStatusQuery(app.services));
+
+  await queryClient.cancelQueries({ queryKey: STATUS_KEY });
+  await app.advanceTime(100);
+
+  expect(cache.has(STATUS_KEY)).toBe(false);
+});
+
+test("the system's own views follow the rider's light or dark choice", () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
+  const unsubscribe = syncSystemAppearance();
+
+  selectSchemePreference('dark');
+  selectSchemePreference('system');
+  unsubscribe();
+
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
 });
 
 describe('stored favourites', () => {

@@ -42,6 +42,18 @@ describe('departures', () => {
     ]);
   });
 
+  test.each(['Board', 'Normal service'])(
+    'a clock tick does not re-render the %s button',
+    async (name) => {
+      const app = await openHome();
+      const { props } = screen.getByRole('button', { name });
+
+      await app.advanceTime(5_000);
+
+      expect(screen.getByRole('button', { name }).props).toBe(props);
+    },
+  );
+
   test("counts down by the server's time when the phone is 4 minutes fast", async () => {
     const app = new TestApp({ time: '2027-01-11T14:07:30+09:00', clockSkewMs: 4 * MINUTE_MS });
 

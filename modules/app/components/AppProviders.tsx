@@ -44,7 +44,7 @@ export function AppProviders({ services, children }: { services: Services; child
   );
 }
 
-/** Keeps the splash screen up until the first frame can have the rider's theme and stored trains. */
+/** Renders nothing until the first frame can have the rider's theme and stored trains. */
 function LaunchGate({ children }: { children: ReactNode }) {
   const { loadStorage } = useServices();
   const { showBoundary } = useErrorBoundary();
@@ -55,10 +55,6 @@ function LaunchGate({ children }: { children: ReactNode }) {
   useEffect(() => {
     loadStorage().then(() => setIsStorageLoaded(true), showBoundary);
   }, [loadStorage, showBoundary]);
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
 
   return isReady ? children : null;
 }

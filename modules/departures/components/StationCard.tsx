@@ -1,5 +1,5 @@
 import type { Station } from '@ekimae/contract/network';
-import { Fragment, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -28,19 +28,23 @@ import { getDirectionKey } from '../services/upcomingDepartures';
 
 /** The line whose trains the card shows. A favourite remembers it. */
 function useSelectedLine(station: Station) {
-  const lines = getStationLines(useRailway(), station);
+  const railway = useRailway();
   const favourite = useFavouritesStore(({ favourites }) =>
     favourites.find(({ stationId }) => stationId === station.id),
   );
   const [unsavedLineId, setUnsavedLineId] = useState<string>();
-  const lineId = favourite?.lineId ?? unsavedLineId ?? station.directions[0]?.lineId;
-  return {
-    lines,
-    selectedLine: lines.find(({ id }) => id === lineId) ?? lines[0],
-    onSelectLine: favourite
-      ? (id: string) => selectFavouriteLine(station.id, id)
-      : setUnsavedLineId,
-  };
+  // Stable across clock ticks, so that the card's header and banner do not re-render.
+  return useMemo(() => {
+    const lines = getStationLines(railway, station);
+    const lineId = favourite?.lineId ?? unsavedLineId ?? station.directions[0]?.lineId;
+    return {
+      lines,
+      selectedLine: lines.find(({ id }) => id === lineId) ?? lines[0],
+      onSelectLine: favourite
+        ? (id: string) => selectFavouriteLine(station.id, id)
+        : setUnsavedLineId,
+    };
+  }, [railway, station, favourite, unsavedLineId]);
 }
 
 /** A station's name, its lines' status, and the next three trains in each direction. */

@@ -1,4 +1,5 @@
 import type { Line, Station } from '@ekimae/contract/network';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -16,7 +17,7 @@ interface StationCardHeaderProps {
   isGreyed: boolean;
 }
 
-export function StationCardHeader({
+export const StationCardHeader = memo(function StationCardHeader({
   station,
   lines,
   selectedLine,
@@ -78,7 +79,7 @@ export function StationCardHeader({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -29,7 +30,11 @@ interface StationCardLinksProps {
   isGreyed: boolean;
 }
 
-export function StationCardLinks({ stationId, hasStationLink, isGreyed }: StationCardLinksProps) {
+export const StationCardLinks = memo(function StationCardLinks({
+  stationId,
+  hasStationLink,
+  isGreyed,
+}: StationCardLinksProps) {
   const board = useBoardColours(isGreyed);
   const links = [BOARD_LINK, LAYOUT_LINK, ...(hasStationLink ? [STATION_LINK] : [])];
   return (
@@ -49,7 +54,7 @@ export function StationCardLinks({ stationId, hasStationLink, isGreyed }: Statio
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1 },

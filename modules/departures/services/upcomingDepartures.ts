@@ -5,6 +5,7 @@ import type { CalendarDay, TimetableEntry } from '@ekimae/contract/timetable';
 /** Enough to fill every platform's rows. */
 const MAX_TIMETABLE_ROWS_PER_DIRECTION = 12;
 
+/** A station's departures on one date. */
 export interface DayTimetable {
   day: CalendarDay;
   entries: readonly TimetableEntry[];

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -53,11 +54,13 @@ export function HomeScreen() {
 function HomeContent() {
   const favourites = useFavouritesStore((state) => state.favourites);
   const railwayQuery = useRailwayQuery();
+  // False in the first frame, which need not wait for the stored layouts to be read.
+  const isFirstFrameRendered = useDeferredValue(true, false);
   if (favourites.length > 0 && railwayQuery.railway) {
     return (
       <>
         <FavouritesSync />
-        <OfflineLayouts />
+        {isFirstFrameRendered && <OfflineLayouts />}
         <StationPager
           key={favourites.map(({ stationId }) => stationId).join()}
           favourites={favourites}

@@ -1,5 +1,6 @@
 import type { Line } from '@ekimae/contract/network';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -57,7 +58,11 @@ interface StatusBannerProps {
 }
 
 /** The status of a station's lines, on its card. */
-export function StatusBanner({ lines, selectedLineId, isGreyed }: StatusBannerProps) {
+export const StatusBanner = memo(function StatusBanner({
+  lines,
+  selectedLineId,
+  isGreyed,
+}: StatusBannerProps) {
   const { colours } = useAppTheme();
   const board = useBoardColours(isGreyed);
   const { state, text, isStale } = useStatusSummary(lines, selectedLineId);
@@ -66,7 +71,7 @@ export function StatusBanner({ lines, selectedLineId, isGreyed }: StatusBannerPr
       <Banner text={text} appearance={getStatusAppearance(state, isStale, colours, board)} />
     </View>
   );
-}
+});
 
 /** Renders nothing unless one of `lines` is disrupted. */
 export function DisruptionBanner({ lines }: { lines: Line[] }) {
