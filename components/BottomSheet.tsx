@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -29,8 +29,7 @@ export function BottomSheet({
   const { colours } = useAppTheme();
   return (
     <Overlay isVisible={isVisible} onClose={onClose} style={styles.overlay}>
-      <Animated.View
-        entering={SlideInDown.duration(240)}
+      <SlidingView
         style={[
           styles.sheet,
           isFullHeight && styles.fullHeight,
@@ -44,9 +43,17 @@ export function BottomSheet({
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         {children}
-      </Animated.View>
+      </SlidingView>
     </Overlay>
   );
+}
+
+/** A transform, because a layout animation would target a frame that the modal can still change. */
+function SlidingView({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  useEffect(() => offsetY.set(withTiming(0, { duration: 240 })), [offsetY]);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  return <Animated.View style={[style, slideStyle]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NARROW_SCREEN_WIDTH, RADIUS, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
@@ -23,6 +24,7 @@ export function Notice({ icon, title, message, action, isError }: NoticeProps) {
   const isLargeText = useIsLargeText();
   const isStacked = useWindowDimensions().width < NARROW_SCREEN_WIDTH || isLargeText;
   const colour = isError ? colours.danger : colours.text;
+  useAnnouncement(isError ? title : undefined);
   const actionButton = action && (
     <Touchable onPress={action.onPress}>
       <AppText variant="caption" weight="semibold" colour={isError ? colour : colours.accentText}>
@@ -31,10 +33,7 @@ export function Notice({ icon, title, message, action, isError }: NoticeProps) {
     </Touchable>
   );
   return (
-    <Card
-      aria-live="polite"
-      style={[styles.notice, isError && { backgroundColor: colours.dangerSoft }]}
-    >
+    <Card style={[styles.notice, isError && { backgroundColor: colours.dangerSoft }]}>
       <Icon name={icon} size={24} colour={colour} />
       <View style={styles.texts}>
         <AppText variant="label" colour={colour}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -24,9 +25,11 @@ interface OverlayProps {
 export function Overlay({ isVisible, onClose, style, children }: OverlayProps) {
   const { colours } = useAppTheme();
   const { top } = useSafeAreaInsets();
+  // A notification or a link can open another screen, which a native modal would cover.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       animationType="fade"
       statusBarTranslucent

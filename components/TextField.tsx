@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { AppText } from './AppText';
@@ -36,6 +37,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const normalBorderColour = isFocused ? colours.accentText : colours.outline;
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

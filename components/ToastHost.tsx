@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { hideToast, useToastStore } from '@/store/useToastStore';
+import { hideToast, type Toast, useToastStore } from '@/store/useToastStore';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -15,8 +15,6 @@ const ACTION_DURATION_MS = 8_000;
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
-  const { board, colours } = useAppTheme();
-  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -25,14 +23,27 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-  const { message, action } = toast;
+  return (
+    // Always mounted: it learns of the keyboard only from events.
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
+      {toast && <ToastBar {...toast} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+function ToastBar({ message, action }: Toast) {
+  const { board, colours } = useAppTheme();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Animated.View
       entering={FadeInDown.duration(180)}
       style={[
         styles.toast,
-        { bottom: bottom + SPACING.lg, backgroundColor: board.fill, boxShadow: colours.shadow },
+        {
+          marginBottom: bottom + SPACING.lg,
+          backgroundColor: board.fill,
+          boxShadow: colours.shadow,
+        },
       ]}
     >
       <AppText colour={board.text} style={styles.message}>
@@ -55,10 +66,9 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  host: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: SCREEN_PADDING,
-    right: SCREEN_PADDING,
+    marginHorizontal: SCREEN_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -52,6 +52,19 @@ describe('status changes', () => {
     expect(app.listShownTitles()).toEqual(['Main Line: Delayed']);
   });
 
+  test('a response from before a pushed change does not revert the banner', async () => {
+    const app = await PushTestApp.openSubscribed();
+    await app.restart('/');
+    const { statuses } = app;
+    const status = app.publishStatus({ state: 'suspended', cause: 'High winds' });
+    app.server.on('GET', '/v1/status', () => ({ observedAt: status.updatedAt, statuses }));
+    await app.deliverRemotely(status);
+
+    await app.pollStatuses();
+
+    expect(screen.getByText('Main Line suspended · High winds')).toBeOnTheScreen();
+  });
+
   test('the return to normal notifies', async () => {
     const app = await PushTestApp.openSubscribed();
     await app.deliverRemotely(app.publishStatus());
@@ -136,6 +149,17 @@ describe('a tap on the notification', () => {
     await app.advanceTime(100);
 
     expect(screen).toHavePathname('/status');
+  });
+
+  test('hides a sheet of the previous screen', async () => {
+    const app = await PushTestApp.openSubscribed();
+    await app.deliverRemotely(app.publishStatus());
+    await app.pressByLabel('Quiet hours, Off');
+
+    act(() => app.services.notifier.tap('status-main'));
+    await app.advanceTime(100);
+
+    expect(screen.queryByText('Turn on', { includeHiddenElements: true })).toBeNull();
   });
 
   test('opens Service status from a cold start', async () => {

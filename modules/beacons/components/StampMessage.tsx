@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface StampMessageProps {
   picture: ReactNode;
@@ -14,10 +15,11 @@ interface StampMessageProps {
 }
 
 export function StampMessage({ picture, title, message, children }: StampMessageProps) {
+  useAnnouncement(title);
   return (
     <Card style={styles.card}>
       <View style={styles.picture}>{picture}</View>
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <AppText variant="title" role="heading" isCentred>
           {title}
         </AppText>

@@ -4,6 +4,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useTimeSelector } from '@/hooks/useNow';
 import { useRailway } from '@/modules/network/hooks/useRailway';
@@ -28,6 +29,7 @@ export function CouponOutcome({ outcome, instant }: CouponOutcomeProps) {
   const { utcOffsets } = useRailway();
   const ageText = useTimeSelector((nowMs) => formatUseAge(Date.parse(instant), nowMs));
   const { icon, title } = OUTCOMES[outcome];
+  useAnnouncement(title);
   const isAccepted = outcome === 'justUsed';
   const colour = isAccepted ? colours.success : colours.textMuted;
 

@@ -12,6 +12,8 @@ const TypedSwipeRow = SwipeRow as ComponentType<PropsWithChildren<ComponentProps
 
 /** The share of the screen's width that a swipe must cover to remove the row. */
 const REMOVAL_WIDTH_RATIO = 0.3;
+/** At the library's default of 2 points, the slip of a finger cancels a tap on the row. */
+const MIN_SWIPE_DISTANCE = 12;
 
 export function SwipeToRemove({ onRemove, children }: PropsWithChildren<{ onRemove(): void }>) {
   const { colours } = useAppTheme();
@@ -19,6 +21,7 @@ export function SwipeToRemove({ onRemove, children }: PropsWithChildren<{ onRemo
   return (
     <TypedSwipeRow
       disableRightSwipe
+      directionalDistanceChangeThreshold={MIN_SWIPE_DISTANCE}
       rightOpenValue={-width}
       swipeToOpenPercent={REMOVAL_WIDTH_RATIO * 100}
       onRowOpen={onRemove}

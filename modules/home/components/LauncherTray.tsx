@@ -27,6 +27,7 @@ export function LauncherTray() {
   const isOpen = useIsTrayOpen();
   const [buttonsHeight, setButtonsHeight] = useState(ESTIMATED_BUTTONS_HEIGHT);
   const openHeight = Math.min(buttonsHeight, windowHeight * MAX_HEIGHT_RATIO);
+  const isScrollable = isOpen && buttonsHeight > openHeight;
 
   const drawerStyle = useAnimatedStyle(() => ({
     height: withTiming(isOpen ? openHeight : 0, TIMING),
@@ -35,10 +36,12 @@ export function LauncherTray() {
   const swipeGesture = useMemo(
     () =>
       Gesture.Pan()
+        // With large text, a vertical drag must scroll the buttons.
+        .enabled(!isScrollable)
         .activeOffsetY([-12, 12])
         .runOnJS(true)
         .onEnd(({ translationY }) => setTrayOpen(translationY < 0)),
-    [],
+    [isScrollable],
   );
 
   return (
@@ -49,7 +52,7 @@ export function LauncherTray() {
           {
             backgroundColor: colours.card,
             boxShadow: colours.shadow,
-            paddingBottom: Math.max(bottom - SPACING.sm, SPACING.sm),
+            paddingBottom: Math.max(bottom, SPACING.sm),
           },
         ]}
       >
@@ -71,7 +74,7 @@ export function LauncherTray() {
         </Touchable>
         <Animated.View aria-hidden={!isOpen} style={[styles.drawer, drawerStyle]}>
           <ScrollView
-            scrollEnabled={buttonsHeight > openHeight}
+            scrollEnabled={isScrollable}
             onContentSizeChange={(_width, height) => height > 0 && setButtonsHeight(height)}
           >
             <TrayButtons />

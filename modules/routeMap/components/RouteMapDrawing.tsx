@@ -60,7 +60,12 @@ const MapElements = memo(function MapElements({
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       {routeMap.shapes.map((shape, index) => (
-        <Path key={index} {...shape} stroke={resolvePaint(shape.stroke)} />
+        <Path
+          key={index}
+          {...shape}
+          fill={resolvePaint(shape.fill)}
+          stroke={resolvePaint(shape.stroke)}
+        />
       ))}
       {routeMap.texts.map(
         ({ text, x, y, fill, fontSize, isBold, anchor, rotationDegrees }, index) => (

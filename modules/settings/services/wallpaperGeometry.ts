@@ -1,6 +1,6 @@
 import type { CropRectangle, ImageSize } from '@/services/PhotoLibrary';
 
-export const MAX_WALLPAPER_EDGE_PX = 1600;
+const MAX_WALLPAPER_EDGE_PX = 1600;
 
 /** The largest size with the aspect ratio of `size` that fits in `bounds`. */
 export function fitSize(size: ImageSize, bounds: ImageSize): ImageSize {

@@ -3,13 +3,8 @@ import { useState } from 'react';
 
 import { HeaderButton } from '@/components/IconButton';
 import { FavouriteLimitDialog } from '@/modules/favourites/components/FavouriteLimitDialog';
-import {
-  addFavourite,
-  type FavouriteStation,
-  insertFavourite,
-  removeFavourite,
-  useFavouritesStore,
-} from '@/modules/favourites/store/useFavouritesStore';
+import { removeWithUndo } from '@/modules/favourites/services/removeWithUndo';
+import { addFavourite, useFavouritesStore } from '@/modules/favourites/store/useFavouritesStore';
 import { showToast } from '@/store/useToastStore';
 import { playHaptic } from '@/utils/haptics';
 
@@ -29,20 +24,12 @@ export function FavouriteToggle({ station }: { station: Station }) {
     showToast(`${station.name} added to your stations`);
   }
 
-  function removeStation(removed: FavouriteStation) {
-    removeFavourite(removed.stationId);
-    showToast(`${station.name} removed`, {
-      label: 'Undo',
-      onPress: () => insertFavourite(removed),
-    });
-  }
-
   return (
     <>
       <HeaderButton
         icon={favourite ? 'star' : 'star-outline'}
         label={favourite ? 'Remove from my stations' : 'Add to my stations'}
-        onPress={() => (favourite ? removeStation(favourite) : addStation())}
+        onPress={() => (favourite ? removeWithUndo(favourite) : addStation())}
       />
       <FavouriteLimitDialog isVisible={isLimitShown} onClose={() => setIsLimitShown(false)} />
     </>

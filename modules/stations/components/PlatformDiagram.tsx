@@ -30,8 +30,8 @@ export function PlatformDiagram({
   const carColour = scheme === 'dark' ? colours.neutral : board.background;
   const noseStyle = frontCar === 1 ? styles.leftNose : styles.rightNose;
   return (
-    <ScrollView horizontal aria-hidden contentContainerStyle={styles.scrollContent}>
-      <View style={[styles.diagram, { minWidth: cars.length * MIN_CAR_WIDTH }]}>
+    <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
+      <View aria-hidden style={[styles.diagram, { minWidth: cars.length * MIN_CAR_WIDTH }]}>
         <View style={styles.row}>
           {cars.map(({ car }) => {
             const isHighlighted = highlightedCars.includes(car);

@@ -27,13 +27,13 @@ export function findBoardingCars(
 }
 
 /** `car 4`, `cars 2 and 8`, or with `or`, `car 2, 5 or 8`. */
-export function formatCars(cars: readonly number[], conjunction: 'and' | 'or' = 'and'): string {
+function formatCars(cars: readonly number[], conjunction: 'and' | 'or' = 'and'): string {
   if (cars.length === 1) return `car ${cars[0]}`;
   const noun = conjunction === 'and' ? 'cars' : 'car';
   return `${noun} ${cars.slice(0, -1).join(', ')} ${conjunction} ${cars.at(-1)}`;
 }
 
-export const ACCESS_LABELS: Record<AccessKind, string> = {
+const ACCESS_LABELS: Record<AccessKind, string> = {
   lift: 'Lift',
   escalator: 'Escalator',
   stairs: 'Stairs',

@@ -4,10 +4,9 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useServices } from '@/hooks/useServices';
 import { createTimetableQuery } from '@/modules/departures/services/timetableQuery';
+import type { DayTimetable } from '@/modules/departures/services/upcomingDepartures';
 import { useRailwayQuery } from '@/modules/network/hooks/useRailway';
 import { getErrorCode } from '@/services/api/ApiError';
-
-import type { DayTimetable } from '../services/timetableRows';
 
 /** A station's timetable on `day`. A day without a schedule makes no request. */
 export function useDayTimetable(stationId: string, day: CalendarDay | undefined) {

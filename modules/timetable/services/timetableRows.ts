@@ -3,11 +3,7 @@ import { formatClockTime, getServiceDate } from '@ekimae/contract/serviceTime';
 import type { CalendarDay, TimetableEntry, UtcOffset } from '@ekimae/contract/timetable';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
-/** A station's departures on one date. */
-export interface DayTimetable {
-  day: CalendarDay;
-  entries: readonly TimetableEntry[];
-}
+import type { DayTimetable } from '@/modules/departures/services/upcomingDepartures';
 
 export interface LineDirection {
   lineId: string;
