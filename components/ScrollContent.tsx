@@ -35,7 +35,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
-  const refresh = () => {
+  const startRefresh = () => {
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   };
@@ -43,7 +43,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
     <RefreshControl
       // Offline, the request stays paused until the connection returns.
       refreshing={isRefreshing && isOnline}
-      onRefresh={refresh}
+      onRefresh={startRefresh}
       tintColor={colours.textMuted}
       colors={[colours.accentText]}
       progressBackgroundColor={colours.card}

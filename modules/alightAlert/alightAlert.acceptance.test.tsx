@@ -36,7 +36,7 @@ const listWarnings = () =>
 const listWatchMethods = () =>
   app.server.requests.filter(({ path }) => path === WATCH_PATH).map(({ method }) => method);
 
-async function press(name: string | RegExp) {
+async function pressControl(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
   await app.advanceTime(100);
 }
@@ -44,7 +44,7 @@ async function press(name: string | RegExp) {
 async function startAlert() {
   await app.open(ALERT_URL);
   await app.advanceTime(100);
-  await press('Start alert for Yunohara');
+  await pressControl('Start alert for Yunohara');
   await app.advanceTime(100);
 }
 
@@ -92,7 +92,7 @@ test('the guidance sheet opens the system settings', async () => {
   app.services.beaconScanner.setStatus('locationServicesOff');
   await startAlert();
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(app.services.beaconScanner.openedSettings).toEqual(['locationServicesOff']);
 });
@@ -135,7 +135,7 @@ test('stays awake until the rider has been through the exact-alarm setting', asy
   await boardTrain();
   const wakeLockCountBefore = mockWakeLockCount;
 
-  await press('Allow');
+  await pressControl('Allow');
 
   expect([wakeLockCountBefore, mockWakeLockCount]).toEqual([1, 0]);
   expect(screen.getByText(/You can lock your phone/)).toBeOnTheScreen();
@@ -169,7 +169,7 @@ test("cancelling removes the scheduled notifications and the server's watch", as
   await startAlert();
   await boardTrain();
 
-  await press('Cancel alert');
+  await pressControl('Cancel alert');
   await app.advanceTime(100);
 
   expect(app.services.notifier.scheduled.size).toBe(0);

@@ -18,38 +18,38 @@ beforeEach(() => {
 
 const getMember = () => useSessionStore.getState().member;
 
-async function press(name: string | RegExp, role = 'button') {
+async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await app.advanceTime(100);
 }
 
-async function type(label: string, text: string) {
+async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await app.advanceTime(100);
 }
 
 async function submitRegistration() {
   await app.open('/auth/register');
-  await type('E-mail address', ' Rider@Example.test ');
-  await type('Password', FIXTURE_PASSWORD);
-  await type('Nickname', 'Rider');
-  await type('Birth year', '1990');
-  await press(/I agree/, 'checkbox');
-  await press('Send code');
+  await typeText('E-mail address', ' Rider@Example.test ');
+  await typeText('Password', FIXTURE_PASSWORD);
+  await typeText('Nickname', 'Rider');
+  await typeText('Birth year', '1990');
+  await pressControl(/I agree/, 'checkbox');
+  await pressControl('Send code');
 }
 
 async function submitSignIn(password: string) {
   await app.open('/auth/sign-in');
-  await type('E-mail address', FIXTURE_MEMBER.email);
-  await type('Password', password);
-  await press('Sign in');
+  await typeText('E-mail address', FIXTURE_MEMBER.email);
+  await typeText('Password', password);
+  await pressControl('Sign in');
 }
 
 describe('registration', () => {
   test('shows an error beside each empty field', async () => {
     await app.open('/auth/register');
 
-    await press('Send code');
+    await pressControl('Send code');
 
     expect(screen.getAllByRole('alert').map(({ props }) => props.children)).toEqual([
       'Enter your e-mail address',
@@ -69,10 +69,10 @@ describe('registration', () => {
 
   test('keeps typed text across a visit to sign-in', async () => {
     await app.open('/auth/register');
-    await type('Nickname', 'Haruka');
+    await typeText('Nickname', 'Haruka');
 
-    await press('Already a member? Sign in');
-    await press('Register');
+    await pressControl('Already a member? Sign in');
+    await pressControl('Register');
 
     expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Haruka');
   });
@@ -122,7 +122,7 @@ describe('registration', () => {
   test('shows the refusal of a wrong code beside its field', async () => {
     await submitRegistration();
 
-    await type('Confirmation code', '111111');
+    await typeText('Confirmation code', '111111');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/That code isn't right/);
   });
@@ -130,11 +130,11 @@ describe('registration', () => {
   test('signs in with the password when the response to step two was lost', async () => {
     await submitRegistration();
     app.server.on('POST', '/v1/registration', neverRespond);
-    await type('Confirmation code', FIXTURE_CODE);
+    await typeText('Confirmation code', FIXTURE_CODE);
     await app.advanceTime(15_000);
     app.server.on('POST', '/v1/registration', () => createErrorResponse(409, 'code_used'));
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(getMember()).toEqual(FIXTURE_MEMBER);
   });
@@ -142,7 +142,7 @@ describe('registration', () => {
   test('leads from the code screen to sign-in, with the address filled in', async () => {
     await submitRegistration();
 
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expect(screen).toHavePathname('/auth/sign-in');
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(/Rider@Example.test/);
@@ -186,10 +186,10 @@ describe('sign-in', () => {
 
   test('has a password reset by e-mail', async () => {
     await app.open('/auth/sign-in');
-    await type('E-mail address', FIXTURE_MEMBER.email);
+    await typeText('E-mail address', FIXTURE_MEMBER.email);
 
-    await press('Forgot password?');
-    await press('Send link');
+    await pressControl('Forgot password?');
+    await pressControl('Send link');
 
     expect(membership.auth.calls).toContain('sendOobCode');
     expect(screen.getByText('Check your e-mail')).toBeOnTheScreen();
@@ -200,26 +200,26 @@ describe('the account', () => {
   async function openAccount() {
     await membership.signIn();
     await app.open('/events', { favourites: ['sakuragaoka'] });
-    await press('Account');
+    await pressControl('Account');
   }
 
   async function deleteAccount(password: string) {
-    await press('Delete account');
-    await type('Password', password);
-    await press('Delete for good');
+    await pressControl('Delete account');
+    await typeText('Password', password);
+    await pressControl('Delete for good');
   }
 
   async function signOut() {
-    await press('Sign out');
-    await press('Yes, sign out');
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
   }
 
   test('shows a new nickname after saving', async () => {
     await openAccount();
 
-    await press(/^Nickname/);
-    await type('Nickname', 'Haruka');
-    await press('Save');
+    await pressControl(/^Nickname/);
+    await typeText('Nickname', 'Haruka');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: 'Nickname, Haruka' })).toBeOnTheScreen();
   });

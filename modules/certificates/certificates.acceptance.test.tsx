@@ -28,7 +28,7 @@ async function openCertificates(query = '') {
   return app;
 }
 
-async function press(app, name, role = 'button') {
+async function pressControl(app, name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await app.advanceTime(100);
 }
@@ -38,7 +38,7 @@ const getCalendarDay = (name) =>
 
 test('acceptance check 8: a date 40 days ago cannot be chosen', async () => {
   const app = await openCertificates();
-  await press(app, 'Choose a date');
+  await pressControl(app, 'Choose a date');
 
   fireEvent.press(getCalendarDay('Wednesday 2 December'));
 
@@ -49,7 +49,7 @@ test('acceptance check 8: a date 40 days ago cannot be chosen', async () => {
 test('a date 35 days ago can be chosen, and has "No certificate issued"', async () => {
   const app = await openCertificates();
 
-  await press(app, 'Monday 7 December', 'radio');
+  await pressControl(app, 'Monday 7 December', 'radio');
 
   expect(screen.getByRole('heading', { name: 'No certificate issued' })).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('only a band whose deadline has not passed is "Not yet issued"', async () =
 test('a marked day shows its certificate', async () => {
   const app = await openCertificates();
 
-  await press(app, 'Friday 8 January, certificate issued', 'radio');
+  await pressControl(app, 'Friday 8 January, certificate issued', 'radio');
 
   expect(screen.getByText('Up to 20 min')).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test.each([
 ])('%s passes the image to the phone', async (label, listName) => {
   const app = await openCertificates('?lineId=main&date=2027-01-08');
 
-  await press(app, label);
+  await pressControl(app, label);
 
   expect(app.services.imageExporter[listName]).toEqual([
     { fileName: 'delay-certificate-2027-01-08-0700-1000.png', byteCount: 8 },
@@ -94,7 +94,7 @@ test('a refused photo permission offers the system settings', async () => {
   const app = await openCertificates('?lineId=main&date=2027-01-08');
   app.services.imageExporter.isPermissionGranted = false;
 
-  await press(app, 'Save');
+  await pressControl(app, 'Save');
 
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });

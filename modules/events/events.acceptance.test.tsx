@@ -26,7 +26,7 @@ beforeEach(() => {
   membership = new FakeMembership(app);
 });
 
-async function press(name: string | RegExp, role = 'button') {
+async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await app.advanceTime(100);
 }
@@ -38,8 +38,8 @@ async function openAsMember(url: string) {
 }
 
 async function redeemCoupon() {
-  await press('Use');
-  await press('Use coupon');
+  await pressControl('Use');
+  await pressControl('Use coupon');
 }
 
 const listUseRequests = () => app.server.requests.filter(({ path }) => path === USES_PATH);
@@ -47,13 +47,13 @@ const listUseRequests = () => app.server.requests.filter(({ path }) => path === 
 test('acceptance check 11: Events prompts to register, then shows the empty message', async () => {
   await app.open('/events');
 
-  await press('Register');
+  await pressControl('Register');
   fireEvent.changeText(screen.getByLabelText('E-mail address'), FIXTURE_MEMBER.email);
   fireEvent.changeText(screen.getByLabelText('Password'), FIXTURE_PASSWORD);
   fireEvent.changeText(screen.getByLabelText('Nickname'), 'Rider');
   fireEvent.changeText(screen.getByLabelText('Birth year'), '1990');
-  await press(/I agree/, 'checkbox');
-  await press('Send code');
+  await pressControl(/I agree/, 'checkbox');
+  await pressControl('Send code');
   fireEvent.changeText(screen.getByLabelText('Confirmation code'), FIXTURE_CODE);
   await app.advanceTime(100);
   await app.advanceTime(100);
@@ -66,12 +66,12 @@ test('acceptance check 11: Events prompts to register, then shows the empty mess
 test('acceptance check 12: a used coupon moves to the Used tab, and offers no second use', async () => {
   await openAsMember('/events');
 
-  await press(/Free small coffee/);
+  await pressControl(/Free small coffee/);
   await redeemCoupon();
-  await press('Done');
+  await pressControl('Done');
   const activeRow = screen.queryByText('Free small coffee');
-  await press('Used', 'radio');
-  await press(/Free small coffee.*Used 14:07/);
+  await pressControl('Used', 'radio');
+  await pressControl(/Free small coffee.*Used 14:07/);
 
   expect(activeRow).toBeNull();
   expect(screen.getByText('Coupon used')).toBeOnTheScreen();
@@ -92,8 +92,8 @@ describe('a coupon', () => {
   test('is not used until the member confirms', async () => {
     await openAsMember('/coupons/coffee');
 
-    await press('Use');
-    await press('Not yet');
+    await pressControl('Use');
+    await pressControl('Not yet');
 
     expect(listUseRequests()).toEqual([]);
   });
@@ -109,10 +109,10 @@ describe('a coupon', () => {
 
   test('needs a connection, and queues nothing', async () => {
     await openAsMember('/coupons/coffee');
-    await press('Use');
+    await pressControl('Use');
     await app.setOnline(false);
 
-    await press('Use coupon');
+    await pressControl('Use coupon');
     const notice = screen.queryByText('Connection needed to use coupon');
     await app.setOnline(true);
     await app.advanceTime(5_000);

@@ -20,7 +20,7 @@ async function openHome(app = new TestApp(), favourites = ['sakuragaoka']) {
   return app;
 }
 
-async function press(app, name, role = 'button') {
+async function pressControl(app, name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await app.advanceTime(500);
 }
@@ -131,7 +131,7 @@ describe('at 200% text', () => {
 describe('after a restart', () => {
   test('reopens on the station last seen', async () => {
     const app = await openHome(new TestApp(), ['sakuragaoka', 'kawabe']);
-    await press(app, 'Station 1 of 2');
+    await pressControl(app, 'Station 1 of 2');
 
     await app.restart();
 
@@ -140,7 +140,7 @@ describe('after a restart', () => {
 
   test("remembers an interchange's line", async () => {
     const app = await openHome(new TestApp(), ['shiomi']);
-    await press(app, 'Airport Line', 'radio');
+    await pressControl(app, 'Airport Line', 'radio');
 
     await app.restart();
 
@@ -149,7 +149,7 @@ describe('after a restart', () => {
 
   test('keeps the tray closed', async () => {
     const app = await openHome();
-    await press(app, 'Close menu');
+    await pressControl(app, 'Close menu');
 
     await app.restart();
 
@@ -243,7 +243,7 @@ describe('requests', () => {
 
   test('none is sent for Home while another screen covers it', async () => {
     const app = await openHome();
-    await press(app, 'Edit my stations');
+    await pressControl(app, 'Edit my stations');
     app.server.requests.length = 0;
 
     await app.advanceTime(65_000);
@@ -265,10 +265,10 @@ describe('requests', () => {
 describe('favourites', () => {
   test('a station found by its reading in katakana is added and shown on Home', async () => {
     const app = await openHome(new TestApp(), ['kawabe']);
-    await press(app, 'Add station');
+    await pressControl(app, 'Add station');
     fireEvent.changeText(screen.getByLabelText('Search stations'), 'サクラ');
 
-    await press(app, 'Sakuragaoka, Main Line');
+    await pressControl(app, 'Sakuragaoka, Main Line');
 
     expect(screen.getByRole('heading', { name: 'Sakuragaoka' })).toBeOnTheScreen();
   });
@@ -276,10 +276,10 @@ describe('favourites', () => {
   test('undo puts a removed station back at its position', async () => {
     const app = new TestApp();
     await app.open('/favourites', { favourites: ['kawabe', 'shiomi', 'wakaba'] });
-    await press(app, 'Shiomi, position 2');
-    await press(app, 'Remove');
+    await pressControl(app, 'Shiomi, position 2');
+    await pressControl(app, 'Remove');
 
-    await press(app, 'Undo');
+    await pressControl(app, 'Undo');
 
     expect(screen.getByRole('button', { name: 'Shiomi, position 2' })).toBeOnTheScreen();
   });
@@ -288,7 +288,7 @@ describe('favourites', () => {
 test("Nearby outings opens the operator's site in the browser", async () => {
   const app = await openHome(new TestApp(), []);
 
-  await press(app, 'Nearby outings');
+  await pressControl(app, 'Nearby outings');
 
   expect(openBrowserAsync).toHaveBeenCalledWith(TEST_NETWORK.outingsUrl);
 });

@@ -50,7 +50,7 @@ function createApp(detail = DETAIL): TestApp {
   return app;
 }
 
-async function press(app: TestApp, role: string, name: string): Promise<void> {
+async function pressControl(app: TestApp, role: string, name: string): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await app.advanceTime(100);
 }
@@ -88,7 +88,7 @@ describe('Station detail', () => {
     const app = createApp();
     await app.open(DETAIL_URL);
 
-    await press(app, 'button', 'Add to my stations');
+    await pressControl(app, 'button', 'Add to my stations');
 
     expect(getFavouriteIds()).toEqual(['sakuragaoka']);
   });
@@ -96,9 +96,9 @@ describe('Station detail', () => {
   test('puts a removed favourite back in its position on Undo', async () => {
     const app = createApp();
     await app.open(DETAIL_URL, { favourites: ['sakuragaoka', 'wakaba'] });
-    await press(app, 'button', 'Remove from my stations');
+    await pressControl(app, 'button', 'Remove from my stations');
 
-    await press(app, 'button', 'Undo');
+    await pressControl(app, 'button', 'Undo');
 
     expect(getFavouriteIds()).toEqual(['sakuragaoka', 'wakaba']);
   });
@@ -109,7 +109,7 @@ describe('Station detail', () => {
     const favourites = stationIds.filter((id) => id !== 'sakuragaoka').slice(0, 10);
     await app.open(DETAIL_URL, { favourites });
 
-    await press(app, 'button', 'Add to my stations');
+    await pressControl(app, 'button', 'Add to my stations');
 
     expect(screen.getByText('You can keep up to 10 stations')).toBeTruthy();
     expect(getFavouriteIds()).toEqual(favourites);
@@ -121,7 +121,7 @@ describe('Station layout', () => {
     const app = createApp();
     await app.open(LAYOUT_URL);
 
-    await press(app, 'radio', 'Platform 2');
+    await pressControl(app, 'radio', 'Platform 2');
 
     expect(
       screen.getByLabelText('Main Line, Towards Takamine, car 4 is at the front'),
@@ -138,9 +138,9 @@ describe('Station layout', () => {
   test('opens the chosen level full screen, with zoom buttons', async () => {
     const app = createApp();
     await app.open(LAYOUT_URL);
-    await press(app, 'radio', '1F');
+    await pressControl(app, 'radio', '1F');
 
-    await press(app, 'button', 'Show map full screen');
+    await pressControl(app, 'button', 'Show map full screen');
 
     expect(screen.getByLabelText('Map of 1F Platforms')).toBeTruthy();
     expect(screen.getByRole('button', { name: 'Zoom in' })).toBeTruthy();
@@ -169,7 +169,7 @@ describe('Station layout', () => {
     await app.setOnline(false);
     await app.restart(LAYOUT_URL);
 
-    await press(app, 'radio', '1F');
+    await pressControl(app, 'radio', '1F');
 
     expect(screen.getByLabelText('Map of 1F Platforms')).toBeTruthy();
   });

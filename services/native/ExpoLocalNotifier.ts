@@ -84,13 +84,13 @@ export class ExpoLocalNotifier implements LocalNotifier {
   async show(notification: LocalNotification): Promise<void> {
     // On Android, showing a notification at once leaves the alarm of the same id pending.
     await this.cancel(notification.id);
-    await this.submit(notification, { channelId: notification.channel });
+    await this.submitRequest(notification, { channelId: notification.channel });
   }
 
   async schedule(notification: LocalNotification, triggerAtMs: number): Promise<void> {
     if (triggerAtMs < Date.now() + MIN_SCHEDULE_DELAY_MS) return this.show(notification);
     // The system replaces the pending notification in one step, so a failure keeps the old one.
-    await this.submit(notification, {
+    await this.submitRequest(notification, {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: triggerAtMs,
       channelId: notification.channel,
@@ -114,7 +114,7 @@ export class ExpoLocalNotifier implements LocalNotifier {
     return () => subscription.remove();
   }
 
-  private async submit(
+  private async submitRequest(
     { id, channel, title, body, route }: LocalNotification,
     trigger: Notifications.NotificationTriggerInput,
   ): Promise<void> {

@@ -18,14 +18,14 @@ const loadListeners: (() => void)[] = [];
 /** Resolves with whether the row was written. */
 async function writeRow(key: string): Promise<boolean> {
   // Reads `rows` at each attempt, so a retry never overwrites a later value.
-  const write = () => {
+  const writeCurrentValue = () => {
     const value = rows.get(key);
     return value === undefined ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value);
   };
   try {
-    await write().catch(async () => {
+    await writeCurrentValue().catch(async () => {
       await failureHandlers?.freeSpace();
-      await write();
+      await writeCurrentValue();
     });
     return true;
   } catch (error) {

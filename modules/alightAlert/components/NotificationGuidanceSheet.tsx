@@ -6,8 +6,7 @@ import { useNotificationPermission } from '@/modules/push/hooks/useNotificationP
 const GUIDANCE: Guidance = {
   icon: 'notifications',
   title: 'Allow notifications',
-  message:
-    "The warning comes as a notification, so an alert can't start if they are off or silent.",
+  message: "An alert can't warn you while notifications are off or silent.",
   steps: ['Open settings, then Notifications.', 'Allow notifications, with sound.'],
 };
 

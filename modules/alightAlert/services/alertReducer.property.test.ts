@@ -52,7 +52,7 @@ async function replayJourney(journey: GeneratedJourney) {
   const destinationIndex = 1 + (journey.destinationSelector % journey.legs.length);
   const { stationId, arrival } = actualStops[destinationIndex]!;
   const previousDeparture = actualStops[destinationIndex - 1]!.departure;
-  const observe = (seconds: number) =>
+  const observeTrip = (seconds: number) =>
     buildTrip(seconds >= delay.atSeconds ? actualStops : timetable, seconds, { direction });
 
   const replay = new AlertReplay(journey.clockOffsetMs);
@@ -66,11 +66,11 @@ async function replayJourney(journey: GeneratedJourney) {
     for (; seconds < lastSeconds; seconds += POLL_INTERVAL_SECONDS) {
       const { outcome, isRestarted } = polls[pollIndex++ % polls.length]!;
       const trip = {
-        fresh: observe(seconds),
+        fresh: observeTrip(seconds),
         offline: null,
         notInFeed: buildTrip(timetable, seconds, { state: 'scheduled', hasPosition: false }),
-        repeated: observe(Math.max(seconds - POLL_INTERVAL_SECONDS, 0)),
-        outOfOrder: observe(Math.max(seconds - 4 * POLL_INTERVAL_SECONDS, 0)),
+        repeated: observeTrip(Math.max(seconds - POLL_INTERVAL_SECONDS, 0)),
+        outOfOrder: observeTrip(Math.max(seconds - 4 * POLL_INTERVAL_SECONDS, 0)),
       }[outcome];
       if (isRestarted) await replay.restart();
       await replay.send(trip ? { type: 'tripLoaded', trip } : { type: 'clockTicked' }, seconds);
@@ -80,7 +80,7 @@ async function replayJourney(journey: GeneratedJourney) {
     return replay.shownKinds;
   }
 
-  await replay.board(stationId, observe(0));
+  await replay.board(stationId, observeTrip(0));
   const kindsBeforeFinalLeg = await pollUntil(previousDeparture);
   const kindsBeforeArrival = await pollUntil(arrival);
   const allKinds = await pollUntil(arrival + 180);

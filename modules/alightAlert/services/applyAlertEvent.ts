@@ -42,10 +42,15 @@ export async function applyAlertEvent(
 
 async function syncNotifications(environment: AlertEnvironment, isRescheduling: boolean) {
   const { store, clock } = environment;
-  const { alert, ledger } = store.getState();
-  for (const command of getNotificationCommands(alert, ledger, clock.getNowMs(), isRescheduling)) {
+  const { alert, dueTimesById } = store.getState();
+  for (const command of getNotificationCommands(
+    alert,
+    dueTimesById,
+    clock.getNowMs(),
+    isRescheduling,
+  )) {
     await runCommand(environment, command);
-    await store.setState({ ledger: recordCommand(store.getState().ledger, command) });
+    await store.setState({ dueTimesById: recordCommand(store.getState().dueTimesById, command) });
   }
 }
 

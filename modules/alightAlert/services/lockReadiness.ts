@@ -18,13 +18,13 @@ interface PhoneState {
 }
 
 export function getLockReadiness(
-  { alert, ledger }: Pick<StoredAlert, 'alert' | 'ledger'>,
+  { alert, dueTimesById }: Pick<StoredAlert, 'alert' | 'dueTimesById'>,
   { canNotify, isExactAlarmUnconfirmed, nowMs }: PhoneState,
 ): LockReadiness {
   if (!canNotify) return 'notificationsOff';
   if (!alert?.journey) return 'notBoarded';
   if (alert.state === 'onBoard') {
-    const estimateDueAtMs = ledger[getNotificationId(alert, 'estimate')];
+    const estimateDueAtMs = dueTimesById[getNotificationId(alert, 'estimate')];
     if (estimateDueAtMs === undefined) return 'notScheduled';
     if (estimateDueAtMs <= nowMs) return 'estimateDelivered';
   }

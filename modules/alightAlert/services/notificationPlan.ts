@@ -10,7 +10,7 @@ import {
   type NoticeText,
 } from './alertWording';
 import { getWaitingDeadlineMs } from './boarding';
-import type { AlightAlert, Journey, NotificationLedger } from '../validation/alertSchema';
+import type { AlightAlert, Journey, NotificationDueTimes } from '../validation/alertSchema';
 
 const MIN_ESTIMATE_LEAD_MS = millisecondsInMinute;
 const REMINDER_LEAD_MS = 2 * millisecondsInMinute;
@@ -96,17 +96,17 @@ function listJourneyEntries({ state, destinationName }: AlightAlert, { progress 
 }
 
 /**
- * The calls that bring the system's notifications, as `ledger` records them, in line with `alert`.
+ * The calls that bring the system's notifications, as `dueTimesById` records them, in line with `alert`.
  * `isRescheduling` also repeats the calls for notifications that are already scheduled.
  */
 export function getNotificationCommands(
   alert: AlightAlert | null,
-  ledger: NotificationLedger,
+  dueTimesById: NotificationDueTimes,
   nowMs: number,
   isRescheduling: boolean,
 ): NotificationCommand[] {
   function needsCommand({ id, dueAtMs }: PlannedNotification): boolean {
-    const recordedDueAtMs = ledger[id];
+    const recordedDueAtMs = dueTimesById[id];
     if (recordedDueAtMs === undefined) return true;
     const isDelivered = recordedDueAtMs <= nowMs;
     if (isDelivered) return dueAtMs >= nowMs + MIN_RESCHEDULE_LEAD_MS;
@@ -119,20 +119,20 @@ export function getNotificationCommands(
     notification,
   }));
   // Cancellations come last, so that a failed call never leaves the rider with no notification.
-  for (const id of Object.keys(ledger)) {
+  for (const id of Object.keys(dueTimesById)) {
     if (!plan.some((notification) => notification.id === id)) commands.push({ type: 'cancel', id });
   }
   return commands;
 }
 
-/** The ledger after the system has accepted `command`. */
+/** `dueTimesById` after the system has accepted `command`. */
 export function recordCommand(
-  ledger: NotificationLedger,
+  dueTimesById: NotificationDueTimes,
   command: NotificationCommand,
-): NotificationLedger {
+): NotificationDueTimes {
   if (command.type !== 'cancel') {
-    return { ...ledger, [command.notification.id]: command.notification.dueAtMs };
+    return { ...dueTimesById, [command.notification.id]: command.notification.dueAtMs };
   }
-  const { [command.id]: _cancelledDueAtMs, ...remainingLedger } = ledger;
-  return remainingLedger;
+  const { [command.id]: _cancelledDueAtMs, ...remainingDueTimes } = dueTimesById;
+  return remainingDueTimes;
 }

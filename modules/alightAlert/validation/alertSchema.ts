@@ -57,11 +57,11 @@ export type AlightAlert = z.infer<typeof alightAlertSchema>;
 export const storedAlertSchema = z.object({
   alert: alightAlertSchema.nullable().catch(null),
   /** For each notification id that the system has accepted, when it is due, by the server's clock. */
-  ledger: z.record(z.string(), z.number()).catch({}),
+  dueTimesById: z.record(z.string(), z.number()).catch({}),
   /** The alert that the server has been asked to send messages about. */
   watchedAlertId: z.string().nullable().catch(null),
   /** Android does not tell the app whether the rider then allowed exact alarms. */
   hasOpenedExactAlarmSetting: z.boolean().catch(false),
 });
 export type StoredAlert = z.infer<typeof storedAlertSchema>;
-export type NotificationLedger = StoredAlert['ledger'];
+export type NotificationDueTimes = StoredAlert['dueTimesById'];

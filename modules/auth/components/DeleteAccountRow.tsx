@@ -25,7 +25,7 @@ export function DeleteAccountRow() {
   });
   const isRefused = isWrongCredentialError(deletion.error);
 
-  const cancel = () => {
+  const closeDialog = () => {
     if (deletion.isPending) return;
     setIsConfirming(false);
     reset();
@@ -48,7 +48,7 @@ export function DeleteAccountRow() {
         isDestructive
         isBusy={deletion.isPending}
         onConfirm={handleSubmit(({ password }) => deletion.submit(password))}
-        onCancel={cancel}
+        onCancel={closeDialog}
       >
         <PasswordField
           control={control}

@@ -19,7 +19,7 @@ export function NicknameRow({ nickname }: { nickname: string }) {
     values: { nickname },
   });
   const update = useAuthMutation(updateProfile, () => setIsEditing(false));
-  const submit = handleSubmit(update.submit);
+  const submitForm = handleSubmit(update.submit);
 
   return (
     <>
@@ -35,7 +35,7 @@ export function NicknameRow({ nickname }: { nickname: string }) {
         message={`Up to ${MAX_NICKNAME_LENGTH} characters.`}
         confirmLabel="Save"
         isBusy={update.isPending}
-        onConfirm={submit}
+        onConfirm={submitForm}
         onCancel={() => setIsEditing(false)}
       >
         <FormField
@@ -45,7 +45,7 @@ export function NicknameRow({ nickname }: { nickname: string }) {
           autoFocus
           autoComplete="nickname"
           returnKeyType="done"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => submitForm()}
         />
         <AuthErrorNotice error={update.error} />
       </ConfirmDialog>

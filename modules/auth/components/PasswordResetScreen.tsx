@@ -20,7 +20,7 @@ export function PasswordResetScreen() {
     defaultValues: { email: useAuthDraftStore.getState().draft.email },
   });
   const request = useAuthMutation(requestPasswordReset);
-  const submit = handleSubmit(({ email }) => request.submit(email));
+  const submitForm = handleSubmit(({ email }) => request.submit(email));
 
   return (
     <Screen title="Reset password">
@@ -41,13 +41,13 @@ export function PasswordResetScreen() {
               control={control}
               name="email"
               returnKeyType="send"
-              onSubmitEditing={() => submit()}
+              onSubmitEditing={() => submitForm()}
             />
             <FormSubmit
               label="Send link"
               error={request.error}
               isBusy={request.isPending}
-              onPress={submit}
+              onPress={submitForm}
             />
           </>
         )}

@@ -30,7 +30,7 @@ export function RegisterScreen() {
     mode: 'onTouched',
   });
   const codeRequest = useAuthMutation(requestCode, () => router.push('/auth/code'));
-  const submit = handleSubmit((registration) => {
+  const submitForm = handleSubmit((registration) => {
     useAuthDraftStore.setState({ registration });
     codeRequest.submit(registration.email);
   });
@@ -83,7 +83,7 @@ export function RegisterScreen() {
           label="Send code"
           error={codeRequest.error}
           isBusy={codeRequest.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
         <ActionButton
           variant="text"

@@ -26,7 +26,7 @@ export function SignInScreen() {
   });
   const attempt = useAuthMutation(signIn);
   const isRefused = isWrongCredentialError(attempt.error);
-  const submit = handleSubmit(attempt.submit);
+  const submitForm = handleSubmit(attempt.submit);
 
   return (
     <Screen title="Sign in">
@@ -46,13 +46,13 @@ export function SignInScreen() {
           error={isRefused ? "That e-mail address and password don't match" : undefined}
           returnKeyType="go"
           onChangeText={(text) => updateAuthDraft({ password: text })}
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => submitForm()}
         />
         <FormSubmit
           label="Sign in"
           error={isRefused ? null : attempt.error}
           isBusy={attempt.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
         <ActionButton
           variant="text"

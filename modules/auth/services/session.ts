@@ -32,14 +32,14 @@ async function requestAsUser<Value>(
   schema: z.ZodType<Value>,
 ): Promise<Value> {
   if (!user) throw new ApiError('unauthenticated', 'Firebase has no current user.', 401);
-  const send = async (forceRefresh: boolean) => {
+  const sendRequest = async (forceRefresh: boolean) => {
     const headers = { Authorization: `Bearer ${await user.getIdToken(forceRefresh)}` };
     return api.request({ ...config, headers }, schema);
   };
   // The SDK judges a token's expiry by the phone's clock, so it can send an expired one.
-  return send(false).catch((error: unknown) => {
+  return sendRequest(false).catch((error: unknown) => {
     if (getAuthErrorCode(error) !== 'unauthenticated') throw error;
-    return send(true);
+    return sendRequest(true);
   });
 }
 

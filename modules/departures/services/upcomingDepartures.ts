@@ -30,29 +30,29 @@ function getMatchKey(departure: Departure): string {
 }
 
 /** For each direction, the time up to which the board lists every train. */
-function getBoardHorizons(board: readonly Departure[]): Map<string, number> {
-  const horizons = new Map<string, number>();
+function getBoardEndTimes(board: readonly Departure[]): Map<string, number> {
+  const boardEndTimes = new Map<string, number>();
   for (const departure of board) {
     const key = getDirectionKey(departure);
     const listedAtMs = Math.min(
       Date.parse(departure.scheduledAt),
       Date.parse(departure.expectedAt),
     );
-    horizons.set(key, Math.max(listedAtMs, horizons.get(key) ?? 0));
+    boardEndTimes.set(key, Math.max(listedAtMs, boardEndTimes.get(key) ?? 0));
   }
-  return horizons;
+  return boardEndTimes;
 }
 
 function listScheduledDepartures(
   { day, entries }: DayTimetable,
-  horizons: Map<string, number>,
+  boardEndTimes: Map<string, number>,
   nowMs: number,
 ): Departure[] {
   const dayStartMs = Date.parse(day.serviceDayStartAt);
   const entriesByDirection = new Map<string, TimetableEntry[]>();
   for (const entry of entries) {
     const key = getDirectionKey(entry);
-    if (dayStartMs + entry.departureSeconds * 1000 < Math.max(nowMs, horizons.get(key) ?? 0))
+    if (dayStartMs + entry.departureSeconds * 1000 < Math.max(nowMs, boardEndTimes.get(key) ?? 0))
       continue;
     const remaining = entriesByDirection.get(key) ?? [];
     remaining.push(entry);
@@ -85,10 +85,10 @@ export function listUpcomingDepartures(
   timetables: readonly DayTimetable[],
   nowMs: number,
 ): Departure[] {
-  const horizons = getBoardHorizons(board);
+  const boardEndTimes = getBoardEndTimes(board);
   const boardKeys = new Set(board.map(getMatchKey));
   const scheduled = timetables
-    .flatMap((timetable) => listScheduledDepartures(timetable, horizons, nowMs))
+    .flatMap((timetable) => listScheduledDepartures(timetable, boardEndTimes, nowMs))
     .filter((departure) => !boardKeys.has(getMatchKey(departure)));
   return [...board, ...scheduled]
     .map((departure) => ({ departure, expectedAtMs: Date.parse(departure.expectedAt) }))

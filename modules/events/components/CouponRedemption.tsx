@@ -44,7 +44,7 @@ export function CouponRedemption({ holding }: { holding: CouponHolding }) {
   const phase = isRefused && storedPhase === 'justUsed' ? 'alreadyUsed' : storedPhase;
   const isUsable = phase === 'usable';
 
-  const redeem = () => {
+  const redeemCoupon = () => {
     setIsConfirming(false);
     redemption.mutate();
   };
@@ -79,7 +79,7 @@ export function CouponRedemption({ holding }: { holding: CouponHolding }) {
         message="Do this at the till, with the cashier watching. It can't be undone."
         confirmLabel="Use coupon"
         cancelLabel="Not yet"
-        onConfirm={redeem}
+        onConfirm={redeemCoupon}
         onCancel={() => setIsConfirming(false)}
       />
     </>

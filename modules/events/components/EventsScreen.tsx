@@ -46,22 +46,22 @@ function EventsAndWallet() {
   const walletQuery = useWallet();
   const events = eventsQuery.data?.value.events;
   const holdings = walletQuery.data?.value.holdings;
-  const refetch = () => Promise.all([eventsQuery.refetch(), walletQuery.refetch()]);
+  const refetchQueries = () => Promise.all([eventsQuery.refetch(), walletQuery.refetch()]);
 
   const serverProblem = eventsQuery.isError || walletQuery.isError ? 'server' : null;
   const problem = isOnline ? serverProblem : 'offline';
   const updatedAtMs = (walletQuery.data ?? eventsQuery.data)?.fetchedAtMs;
-  const retryAction = isOnline ? { label: 'Try again', onPress: refetch } : undefined;
+  const retryAction = isOnline ? { label: 'Try again', onPress: refetchQueries } : undefined;
 
   if (problem && updatedAtMs === undefined) {
     return (
       <ScrollContent>
-        <ErrorState error={walletQuery.error} onRetry={refetch} />
+        <ErrorState error={walletQuery.error} onRetry={refetchQueries} />
       </ScrollContent>
     );
   }
   return (
-    <ScrollContent onRefresh={refetch}>
+    <ScrollContent onRefresh={refetchQueries}>
       {updatedAtMs !== undefined && (
         <DataAgeNotice
           age={{ freshness: 'scheduled', updatedAtMs, problem }}

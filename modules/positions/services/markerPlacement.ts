@@ -66,9 +66,11 @@ export function placeMarkers(
   positions: readonly TrainPosition[],
 ): RowMarkers[] {
   const rows = strip.stationIds.map((): RowMarkers => ({ atStation: [], belowStation: [] }));
-  const getDescent = ({ direction, progress }: TrainPosition) =>
+  const getVerticalProgress = ({ direction, progress }: TrainPosition) =>
     direction === 'down' ? progress : 1 - progress;
-  for (const position of [...positions].sort((a, b) => getDescent(a) - getDescent(b))) {
+  for (const position of [...positions].sort(
+    (a, b) => getVerticalProgress(a) - getVerticalProgress(b),
+  )) {
     if (position.toStationId === null) {
       rows[findStationRow(strip, position)]?.atStation.push({ position, headingStationId: null });
       continue;

@@ -15,7 +15,7 @@ export function useSubscriptionSync(): void {
   const revision = usePushStore((state) => state.revision);
 
   useEffect(() => {
-    function sync() {
+    function startSync() {
       syncSubscriptions(services).then(
         () => useSyncResultStore.setState({ hasFailed: false }),
         () => useSyncResultStore.setState({ hasFailed: true }),
@@ -24,14 +24,14 @@ export function useSubscriptionSync(): void {
     // Reading the token emits it again, so only a new value may start a sync.
     let lastTokenValue: string | undefined;
     const unsubscribeFunctions = [
-      focusManager.subscribe((isFocused) => isFocused && sync()),
-      onlineManager.subscribe((isOnline) => isOnline && sync()),
+      focusManager.subscribe((isFocused) => isFocused && startSync()),
+      onlineManager.subscribe((isOnline) => isOnline && startSync()),
       services.remoteMessaging.subscribeToTokenChanges(({ value }) => {
-        if (value !== lastTokenValue) sync();
+        if (value !== lastTokenValue) startSync();
         lastTokenValue = value;
       }),
     ];
-    sync();
+    startSync();
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [services, revision]);
 }

@@ -14,11 +14,11 @@ export class HttpPushGateway implements PushGateway {
   constructor(private readonly api: ApiClient) {}
 
   async register(token: DeviceToken): Promise<void> {
-    await this.put('/v1/device/token', token);
+    await this.sendUpdate('/v1/device/token', token);
   }
 
   async setLines(lineIds: readonly string[]): Promise<void> {
-    await this.put('/v1/device/lines', { lineIds });
+    await this.sendUpdate('/v1/device/lines', { lineIds });
   }
 
   setMessageHandler(handler: PushMessageHandler): void {
@@ -42,7 +42,7 @@ export class HttpPushGateway implements PushGateway {
     await this.handler?.(message);
   }
 
-  private put(url: string, data: object) {
+  private sendUpdate(url: string, data: object) {
     return this.api.send({ method: 'PUT', url, data, headers: getDeviceHeaders() });
   }
 }

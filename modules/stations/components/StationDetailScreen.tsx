@@ -35,10 +35,10 @@ function StationDetailContent({ station }: { station: Station }) {
   const detail = query.data?.value;
   const params = { stationId: station.id };
   // The stale queries are the station card's live ones.
-  const refresh = () =>
+  const refreshQueries = () =>
     Promise.all([queryClient.refetchQueries({ type: 'active', stale: true }), query.refetch()]);
   return (
-    <ScrollContent onRefresh={refresh}>
+    <ScrollContent onRefresh={refreshQueries}>
       <StationCard station={station} hasStationLink={false} />
       <RowGroup>
         <ListRow

@@ -4,19 +4,19 @@ import { createStatus, TEST_NETWORK, TEST_TIME } from '@/dev/testing/railwayFixt
 
 import { summariseStatus } from './summariseStatus';
 
-const summarise = (statuses, selectedLineId = 'main') =>
+const getSummary = (statuses, selectedLineId = 'main') =>
   summariseStatus(TEST_NETWORK.lines, statuses, selectedLineId).text;
 
 test('reads "Normal service" when every line is normal', () => {
-  expect(summarise([createStatus(), createStatus({ lineId: 'airport' })])).toBe('Normal service');
+  expect(getSummary([createStatus(), createStatus({ lineId: 'airport' })])).toBe('Normal service');
 });
 
 test('a line with no published status never reads as normal', () => {
-  expect(summarise([createStatus()], 'airport')).toBe('No service status published');
+  expect(getSummary([createStatus()], 'airport')).toBe('No service status published');
 });
 
 test('names the line when only the selected one is known to be normal', () => {
-  expect(summarise([createStatus()])).toBe('Normal service on Main Line');
+  expect(getSummary([createStatus()])).toBe('Normal service on Main Line');
 });
 
 test("shows a disruption on the station's other line", () => {
@@ -25,7 +25,7 @@ test("shows a disruption on the station's other line", () => {
     createStatus({ lineId: 'airport', state: 'partial', cause: 'Wind' }),
   ];
 
-  expect(summarise(statuses)).toBe('Airport Line partly suspended · Wind');
+  expect(getSummary(statuses)).toBe('Airport Line partly suspended · Wind');
 });
 
 test('counts further disruptions', () => {
@@ -34,7 +34,7 @@ test('counts further disruptions', () => {
     createStatus({ lineId: 'airport', state: 'suspended' }),
   ];
 
-  expect(summarise(statuses)).toBe('Main Line delayed (+1 more)');
+  expect(getSummary(statuses)).toBe('Main Line delayed (+1 more)');
 });
 
 test('a state and a field from a later server give a service notice', () => {
@@ -43,7 +43,7 @@ test('a state and a field from a later server give a service notice', () => {
     statuses: [createStatus({ state: 'diverted', cause: 'Works', severity: 2 })],
   };
 
-  expect(summarise(statusResponseSchema.parse(body).statuses)).toBe(
+  expect(getSummary(statusResponseSchema.parse(body).statuses)).toBe(
     'Main Line service notice · Works',
   );
 });

@@ -22,7 +22,7 @@ function getRowLabels(): string[] {
     .map((row) => row.props.accessibilityLabel);
 }
 
-async function choose(app: TestApp, name: string): Promise<void> {
+async function chooseOption(app: TestApp, name: string): Promise<void> {
   fireEvent.press(screen.getByRole('radio', { name }));
   await app.advanceTime(100);
 }
@@ -72,7 +72,7 @@ test('a phone that is 4 minutes fast still lists the train that leaves in 2', as
 test('the other day type names its next date, and has no countdowns', async () => {
   const app = await openTimetable();
 
-  await choose(app, 'Holiday');
+  await chooseOption(app, 'Holiday');
 
   expect(screen.getByRole('radio', { name: 'Holiday · Sat 16 Jan' })).toBeChecked();
   expect(getRowLabels()[0]).toBe('14:20 Local to Minato Central, platform 1');
@@ -82,7 +82,7 @@ test('an interchange lists the chosen line and direction', async () => {
   const app = new TestApp();
   await app.open('/timetable?stationId=shiomi');
 
-  await choose(app, 'Airport Line');
+  await chooseOption(app, 'Airport Line');
 
   expect(getRowLabels()[0]).toMatch(/^14:10 Local to Airport/);
 });
@@ -132,7 +132,7 @@ test('a schedule that a new release replaced is looked up again in the calendar'
     createErrorResponse(404, 'unknown_schedule'),
   );
 
-  await choose(app, 'Holiday');
+  await chooseOption(app, 'Holiday');
   await app.advanceTime(100);
 
   expect(getRowLabels()[0]).toMatch(/^14:20 /);

@@ -57,10 +57,10 @@ export function measureRows(
   );
   const badgeWidth = Math.max(0, ...badgeWidths);
   const contentWidth = width - 2 * ROW_PADDING;
-  const spareWidth =
+  const remainingWidth =
     contentWidth - (TIME_WIDTH + COUNTDOWN_WIDTH) * fontScale - badgeWidth - 3 * COLUMN_GAP;
-  const isInline = spareWidth >= MIN_DESTINATION_WIDTH * fontScale;
-  const arrangement = isInline ? 'inline' : spareWidth >= 0 ? 'stacked' : 'column';
+  const isInline = remainingWidth >= MIN_DESTINATION_WIDTH * fontScale;
+  const arrangement = isInline ? 'inline' : remainingWidth >= 0 ? 'stacked' : 'column';
   const isBadgeWrapped = TIME_WIDTH * fontScale + COLUMN_GAP + badgeWidth > contentWidth;
   const otherLinesHeight = {
     inline: 0,
@@ -71,7 +71,7 @@ export function measureRows(
   function measureRow(row: TimetableRow): number {
     if (row.kind === 'hour') return caption.lineHeight * fontScale + 2 * SPACING.sm;
     const { entry, isLastTrain } = row.train;
-    const destinationWidth = isInline ? spareWidth : contentWidth;
+    const destinationWidth = isInline ? remainingWidth : contentWidth;
     const lineCount = estimateLineCount(
       entry.destination,
       label.fontSize * fontScale,

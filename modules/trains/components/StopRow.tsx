@@ -54,7 +54,7 @@ export function StopRow({
   const isAccented = phase === 'current' || phase === 'next';
   const platform = stop.platform !== null && !isMuted && `Platform ${stop.platform}`;
   const label = isCancelled ? 'Cancelled' : PHASE_LABELS[phase];
-  const troubleColour = isGreyed ? colours.textMuted : colours.danger;
+  const dangerColour = isGreyed ? colours.textMuted : colours.danger;
   const accentColour = isGreyed ? colours.textMuted : colours.accentText;
   const dotColour = isAccented && !isGreyed ? colours.accent : isMuted ? colours.outline : colour;
   const sentence = [
@@ -68,11 +68,7 @@ export function StopRow({
 
   const Container = onPress ? Touchable : View;
   const labelText = label && (
-    <AppText
-      variant="caption"
-      weight="semibold"
-      colour={isCancelled ? troubleColour : accentColour}
-    >
+    <AppText variant="caption" weight="semibold" colour={isCancelled ? dangerColour : accentColour}>
       {label}
     </AppText>
   );
@@ -95,7 +91,7 @@ export function StopRow({
         )}
         <AppText
           weight={isMuted ? 'regular' : isArrival || isLate ? 'bold' : 'medium'}
-          colour={isLate ? troubleColour : undefined}
+          colour={isLate ? dangerColour : undefined}
           isMuted={isMuted || isGreyed}
           isTabular
           style={isCancelled && styles.struck}
