@@ -18,6 +18,11 @@ const MIN_FINAL_LEG_FOR_REMINDER_MS = 5 * millisecondsInMinute;
 /** A delivered estimate is scheduled again only if a new delay puts it at least this far ahead. */
 const MIN_RESCHEDULE_LEAD_MS = 3 * millisecondsInMinute;
 const SUSPENSION_NOTICE_DELAY_MS = millisecondsInMinute;
+/**
+ * Android's inexact alarms can be minutes late, so a running app shows a journey's notification
+ * itself once it is due within this time. It spans two `clockTicked` events.
+ */
+const FOREGROUND_LEAD_MS = 10_000;
 const IMMEDIATELY = 0;
 
 interface PlannedNotification extends NoticeText {
@@ -96,7 +101,7 @@ function listJourneyEntries({ state, destinationName }: AlightAlert, { progress 
 }
 
 /**
- * The calls that bring the system's notifications, as `dueTimesById` records them, in line with `alert`.
+ * The calls that bring the system's notifications, recorded in `dueTimesById`, in line with `alert`.
  * `isRescheduling` also repeats the calls for notifications that are already scheduled.
  */
 export function getNotificationCommands(
@@ -105,17 +110,19 @@ export function getNotificationCommands(
   nowMs: number,
   isRescheduling: boolean,
 ): NotificationCommand[] {
+  const showUntilMs = alert?.journey ? nowMs + FOREGROUND_LEAD_MS : nowMs;
+
   function needsCommand({ id, dueAtMs }: PlannedNotification): boolean {
     const recordedDueAtMs = dueTimesById[id];
     if (recordedDueAtMs === undefined) return true;
     const isDelivered = recordedDueAtMs <= nowMs;
     if (isDelivered) return dueAtMs >= nowMs + MIN_RESCHEDULE_LEAD_MS;
-    return isRescheduling || dueAtMs !== recordedDueAtMs;
+    return isRescheduling || dueAtMs !== recordedDueAtMs || dueAtMs <= showUntilMs;
   }
 
   const plan = planNotifications(alert);
   const commands: NotificationCommand[] = plan.filter(needsCommand).map((notification) => ({
-    type: notification.dueAtMs > nowMs ? 'schedule' : 'show',
+    type: notification.dueAtMs > showUntilMs ? 'schedule' : 'show',
     notification,
   }));
   // Cancellations come last, so that a failed call never leaves the rider with no notification.
@@ -131,7 +138,8 @@ export function recordCommand(
   command: NotificationCommand,
 ): NotificationDueTimes {
   if (command.type !== 'cancel') {
-    return { ...dueTimesById, [command.notification.id]: command.notification.dueAtMs };
+    const { id, dueAtMs } = command.notification;
+    return { ...dueTimesById, [id]: command.type === 'show' ? IMMEDIATELY : dueAtMs };
   }
   const { [command.id]: _cancelledDueAtMs, ...remainingDueTimes } = dueTimesById;
   return remainingDueTimes;

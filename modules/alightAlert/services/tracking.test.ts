@@ -169,6 +169,14 @@ describe('the scheduled estimate', () => {
     ]);
   });
 
+  test('is shown once by an open app, without waiting for an alarm that can be late', async () => {
+    await replay.send({ type: 'clockTicked' }, 622);
+    await replay.send({ type: 'clockTicked' }, 627);
+
+    expect(replay.shownKinds).toEqual(['estimate']);
+    expect(replay.scheduledSeconds).toEqual({});
+  });
+
   test('does not change the state', async () => {
     await replay.send({ type: 'clockTicked' }, 700);
 
