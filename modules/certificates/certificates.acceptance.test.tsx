@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { FakeResponse } from '@/dev/testing/FakeRiderApi';
 import { TEST_DATE, TEST_TIME } from '@/dev/testing/railwayFixture';
 import { TestApp } from '@/dev/testing/TestApp';
 
@@ -97,4 +98,13 @@ test('a refused photo permission offers the system settings', async () => {
   await pressControl(app, 'Save');
 
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('saving a withdrawn certificate says that it is no longer available', async () => {
+  const app = await openCertificates('?lineId=main&date=2027-01-08');
+  app.server.on('GET', IMAGE_URL, () => new FakeResponse(404, new ArrayBuffer(8)));
+
+  await pressControl(app, 'Save');
+
+  expect(screen.getByText('This certificate is no longer available.')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { errorResponseSchema } from '@ekimae/contract/errors';
+import { SERVER_TIME_HEADER } from '@ekimae/contract/headers';
 import { AxiosError } from 'axios';
 
 /**
@@ -29,7 +30,11 @@ export function toApiError({ code, message, response }: AxiosError): ApiError {
     return new ApiError(isTimeout ? 'timeout' : 'unreachable', message);
   }
   const error = errorResponseSchema.safeParse(response.data).data?.error;
-  if (!error) return new ApiError('invalid_response', message);
+  if (!error) {
+    // The API's refusal of an image request arrives as bytes, so only its status is readable.
+    const status = response.headers[SERVER_TIME_HEADER] ? response.status : undefined;
+    return new ApiError('invalid_response', message, status);
+  }
   const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
   return new ApiError(error.code, error.message, response.status, retryAfterSeconds);
 }
