@@ -20,7 +20,7 @@ export class LineGraph {
     }
     for (const [from, to] of sequences.flatMap(listAdjacentPairs)) this.addEdge(from, to);
     do this.removeShortcuts();
-    while (this.joinSkipStopPair());
+    while (this.joinSkipStopPairs());
     const stations = this.listStations();
     this.hasLoop = this.listSegments().some(
       ([from, to]) => stations.indexOf(to) < stations.indexOf(from),
@@ -66,6 +66,11 @@ export class LineGraph {
     this.predecessors.get(to)!.add(from);
   }
 
+  private removeEdge(from: Node, to: Node): void {
+    this.successors.get(from)!.delete(to);
+    this.predecessors.get(to)!.delete(from);
+  }
+
   /** Removes the edges of trains that skip stations. On a loop, the longest must go first. */
   private removeShortcuts(): void {
     const edges = this.listSegments().sort(
@@ -73,31 +78,41 @@ export class LineGraph {
     );
     for (const [from, to] of edges) {
       const otherSuccessors = [...this.successors.get(from)!].filter((station) => station !== to);
-      if (!this.listReachable(otherSuccessors, from).has(to)) continue;
-      this.successors.get(from)!.delete(to);
-      this.predecessors.get(to)!.delete(from);
+      if (this.listReachable(otherSuccessors, from).has(to)) this.removeEdge(from, to);
     }
   }
 
-  /**
-   * Two stations at which no train stops in common look like parallel branches that rejoin.
-   * Links one such pair if one lies on the way to the other, and returns whether it did.
-   */
-  private joinSkipStopPair(): boolean {
-    for (const [fork, successors] of this.successors) {
-      const [near, far] = [...successors].sort(
+  /** Returns whether it joined any. Each join replaces an edge with a shorter one, so it terminates. */
+  private joinSkipStopPairs(): boolean {
+    let hasJoined = false;
+    const forks = [...this.successors.keys()];
+    for (const fork of forks) {
+      const [near, far] = [...this.successors.get(fork)!].sort(
         (left, right) => getDistanceMetres(fork, left) - getDistanceMetres(fork, right),
       );
-      if (!near || !far) continue;
-      const detourMetres = getDistanceMetres(fork, near) + getDistanceMetres(near, far);
-      if (detourMetres > MAX_DETOUR_RATIO * getDistanceMetres(fork, far)) continue;
-      const afterFar = this.listReachable([far], fork);
-      const afterNear = this.listReachable([near], fork);
-      if (afterFar.has(near) || ![...afterNear].some((station) => afterFar.has(station))) continue;
+      if (!near || !far || !this.isSkipStopPair(fork, near, far)) continue;
+      this.removeEdge(fork, far);
       this.addEdge(near, far);
-      return true;
+      forks.push(fork, near);
+      hasJoined = true;
     }
-    return false;
+    return hasJoined;
+  }
+
+  /**
+   * Two stations at which no train stops in common look like parallel branches that rejoin. They
+   * are on one track if `near` lies on the way from `fork` to `far`.
+   */
+  private isSkipStopPair(fork: Node, near: Node, far: Node): boolean {
+    const directMetres = getDistanceMetres(fork, far);
+    const remainingMetres = getDistanceMetres(near, far);
+    const detourMetres = getDistanceMetres(fork, near) + remainingMetres;
+    if (remainingMetres >= directMetres || detourMetres > MAX_DETOUR_RATIO * directMetres) {
+      return false;
+    }
+    const afterFar = this.listReachable([far], fork);
+    const afterNear = this.listReachable([near], fork);
+    return !afterFar.has(near) && [...afterNear].some((station) => afterFar.has(station));
   }
 
   private listReachable(origins: Node[], excluded: Node): Set<Node> {

@@ -214,3 +214,17 @@ describe('without a network file', () => {
     expect(lines.map(({ name }) => name)).toEqual(['Station A – Station B', 'B']);
   });
 });
+
+test('a line whose trips stop in no common order is refused with the limit', async () => {
+  const stationCount = 67;
+  const trips = Array.from({ length: stationCount - 1 }, (_, tripIndex) => ({
+    calls: Array.from(
+      { length: stationCount },
+      (_, callIndex) => `S${(callIndex * (tripIndex + 1)) % stationCount} 08:00`,
+    ),
+  }));
+
+  await expect(importTrips(trips)).rejects.toThrow(
+    /Line "L1" has \d+ pairs of consecutive stops; the limit is 2000/,
+  );
+});

@@ -8,11 +8,13 @@ import type { LineSettings, NetworkFile } from './networkFile';
 import { type Orientation, orientPatterns } from './orientation';
 import type { Pattern } from './patterns';
 import type { StationDetails } from './stations';
-import { getOrInsert, groupBy } from '../../collections';
+import { getOrInsert, groupBy, listAdjacentPairs } from '../../collections';
 import { createFeedLimitError } from '../../gtfs/feedError';
 import type { FeedRoute } from '../../gtfs/tables';
 
 const MAX_STATIONS_PER_LINE = 500;
+const MAX_PATTERN_STOPS_PER_LINE = 50_000;
+const MAX_STOP_PAIRS_PER_LINE = 2000;
 
 export interface LinePlan extends Orientation {
   settings: LineSettings;
@@ -42,11 +44,7 @@ export function planLines(
     const routeIds = listRouteIds(settings).filter((id) => patternsByRouteId.has(id));
     if (routeIds.length === 0) return [];
     const linePatterns = routeIds.flatMap((id) => patternsByRouteId.get(id)!);
-    const stationCount = new Set(linePatterns.flatMap((pattern) => pattern.stations)).size;
-    if (stationCount > MAX_STATIONS_PER_LINE) {
-      const subject = `Line "${settings.id}" has ${stationCount} stations`;
-      throw createFeedLimitError(subject, MAX_STATIONS_PER_LINE);
-    }
+    checkLineSize(settings.id, linePatterns);
     const orientation = orientPatterns(linePatterns, settings);
     const graph = new LineGraph(orientation.patterns.map((pattern) => pattern.downStations));
     const listedIds = settings.stations ?? [];
@@ -60,6 +58,19 @@ export function planLines(
         .sort((left, right) => listedIds.indexOf(left.id) - listedIds.indexOf(right.id)),
     };
   });
+}
+
+/** The time to order a line's stations grows faster than each of these counts. */
+function checkLineSize(lineId: string, patterns: readonly Pattern[]): void {
+  function checkCount(count: number, noun: string, limit: number): void {
+    if (count > limit) throw createFeedLimitError(`Line "${lineId}" has ${count} ${noun}`, limit);
+  }
+  const sequences = patterns.map(({ stations }) => stations.map(({ id }) => id));
+  const stopIds = sequences.flat();
+  checkCount(new Set(stopIds).size, 'stations', MAX_STATIONS_PER_LINE);
+  checkCount(stopIds.length, 'stops in its distinct stop patterns', MAX_PATTERN_STOPS_PER_LINE);
+  const pairKeys = sequences.flatMap(listAdjacentPairs).map((pair) => pair.sort().join('\n'));
+  checkCount(new Set(pairKeys).size, 'pairs of consecutive stops', MAX_STOP_PAIRS_PER_LINE);
 }
 
 export function toLines(plans: readonly LinePlan[]): Line[] {

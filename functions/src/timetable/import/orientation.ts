@@ -3,7 +3,7 @@ import type { Direction } from '@ekimae/contract/primitives';
 import type { LineSettings } from './networkFile';
 import type { Pattern } from './patterns';
 import type { StationDetails } from './stations';
-import { listAdjacentPairs, sumBy } from '../../collections';
+import { getOrInsert, sumBy } from '../../collections';
 
 /** 1 is down, -1 is up, and 0 is unknown. */
 type Sign = number;
@@ -73,43 +73,57 @@ function alignPatterns(
   const listIds = (pattern: Pattern) => pattern.stations.map(({ id }) => id);
   const remaining = [...patterns];
   const signs = new Map<Pattern, Sign>();
-  const compare = (pattern: Pattern) => Math.sign(sumBy(order.listSteps(listIds(pattern)), Number));
+  const getOrderSign = (pattern: Pattern) => Math.sign(order.countSteps(listIds(pattern)).balance);
+  const chooseSign = (pattern: Pattern) => getOrderSign(pattern) || getFeedSign(pattern) || 1;
 
-  while (remaining.length > 0) {
+  // Once the order has every station it cannot change, and the remaining patterns are independent.
+  const stationIds = [...new Set(patterns.flatMap(listIds))];
+  while (!order.hasAll(stationIds)) {
     // A pattern that overlaps the known ones goes first, so that no two guesses can conflict.
-    const pattern = remaining.splice(Math.max(remaining.findIndex(compare), 0), 1)[0]!;
-    const sign = compare(pattern) || getFeedSign(pattern) || 1;
+    const pattern = remaining.splice(Math.max(remaining.findIndex(getOrderSign), 0), 1)[0]!;
+    const sign = chooseSign(pattern);
     order.add(sign > 0 ? listIds(pattern) : listIds(pattern).reverse());
     signs.set(pattern, sign);
   }
   return patterns.map((pattern) => {
-    const sign = signs.get(pattern)!;
-    const steps = order.listSteps(listIds(pattern));
-    const isUnanimous = steps.every((step) => step === sign);
-    return { pattern, sign, unanimousStepCount: isUnanimous ? steps.length : 0 };
+    const sign = signs.get(pattern) ?? chooseSign(pattern);
+    const { stepCount, balance } = order.countSteps(listIds(pattern));
+    return { pattern, sign, unanimousStepCount: balance === sign * stepCount ? stepCount : 0 };
   });
 }
 
 /** Sequences of stations that all run the same way. */
 class StationOrder {
-  private readonly sequences: Map<string, number>[] = [];
-  private readonly knownIds = new Set<string>();
+  private readonly entriesByStationId = new Map<string, { sequence: number; index: number }[]>();
+  private sequenceCount = 0;
 
-  add(stationIds: readonly string[]): void {
-    if (stationIds.every((id) => this.knownIds.has(id))) return;
-    for (const id of stationIds) this.knownIds.add(id);
-    // A station that a loop passes twice has no single index.
-    const onceOnly = stationIds.filter(
-      (id) => stationIds.indexOf(id) === stationIds.lastIndexOf(id),
-    );
-    this.sequences.push(new Map(onceOnly.map((id, index) => [id, index])));
+  hasAll(stationIds: readonly string[]): boolean {
+    return stationIds.every((id) => this.entriesByStationId.has(id));
   }
 
-  /** The sign of each step that `stationIds` take along a known sequence. */
-  listSteps(stationIds: readonly string[]): Sign[] {
-    return this.sequences.flatMap((indexes) => {
-      const sharedIndexes = stationIds.flatMap((id) => indexes.get(id) ?? []);
-      return listAdjacentPairs(sharedIndexes).flatMap(([from, to]) => Math.sign(to - from) || []);
+  add(stationIds: readonly string[]): void {
+    if (this.hasAll(stationIds)) return;
+    const sequence = this.sequenceCount++;
+    stationIds.forEach((id, index) => {
+      const entries = getOrInsert(this.entriesByStationId, id, () => []);
+      // A station that a loop passes twice has no single index.
+      if (stationIds.indexOf(id) === stationIds.lastIndexOf(id)) entries.push({ sequence, index });
     });
+  }
+
+  /** The steps that `stationIds` take along the known sequences, and the sum of their signs. */
+  countSteps(stationIds: readonly string[]): { stepCount: number; balance: number } {
+    const lastIndexesBySequence = new Map<number, number>();
+    let stepCount = 0;
+    let balance = 0;
+    for (const id of stationIds) {
+      for (const { sequence, index } of this.entriesByStationId.get(id) ?? []) {
+        const sign = Math.sign(index - (lastIndexesBySequence.get(sequence) ?? index));
+        stepCount += Math.abs(sign);
+        balance += sign;
+        lastIndexesBySequence.set(sequence, index);
+      }
+    }
+    return { stepCount, balance };
   }
 }

@@ -11,8 +11,8 @@ import type { TranslationLookup } from '../../gtfs/translations';
 const MERGE_DISTANCE_METRES = 400;
 const MAX_STATION_COUNT = 5000;
 const READING_LANGUAGE = /^ja-(hrkt|hira|kana)$/i;
-/** `M08` or `A-01`. Other values of `stop_code` are internal numbers that riders never see. */
-const STATION_CODE = /^[A-Z]{1,3}-?\d{1,3}(-\d)?$/;
+/** `M08`, `A-01` or `K04A`. Other values of `stop_code` are internal numbers that riders never see. */
+const STATION_CODE = /^[A-Z]{1,3}-?\d{1,3}(-\d|-?[A-Z])?$/;
 
 export type StationDetails = Omit<Station, 'lineIds' | 'directions'>;
 
