@@ -29,11 +29,3 @@ export interface BusTimetable {
   services: Record<string, Service>;
   stops: ImportedStop[];
 }
-
-/** `timetables` is ascending by `startDate`. */
-export function findTimetableForDate(
-  timetables: readonly BusTimetable[],
-  date: string,
-): BusTimetable | undefined {
-  return timetables.findLast(({ startDate }) => startDate <= date) ?? timetables[0];
-}

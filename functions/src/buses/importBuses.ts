@@ -2,12 +2,13 @@ import type { BusImportReport } from '@ekimae/contract/bus';
 import { countDaysBetween } from '@ekimae/contract/serviceTime';
 
 import type { Backend } from '../backend';
-import { type BusTimetable, findTimetableForDate } from './busTimetable';
+import type { BusTimetable } from './busTimetable';
 import { readBusTimetable } from './readBusTimetable';
 import { listStationStops, listUnmatchedSettings, selectShownStops } from './stationStops';
 import { sumBy } from '../collections';
 import { HttpError } from '../http/HttpError';
 import { stationSection } from '../stations/contentSections';
+import { findEntryForDate } from '../timetable/timeline';
 
 const EXPIRY_WARNING_DAY_COUNT = 14;
 
@@ -17,14 +18,15 @@ export async function importBuses(
   { dryRun, allowExpired }: { dryRun: boolean; allowExpired: boolean },
 ): Promise<BusImportReport> {
   const { network, serviceDate: today } = await backend.releases.getActive();
-  const timetable = await readBusTimetable(zip, network.stations);
+  const timetable = await readBusTimetable(zip, network.stations, today);
   const { publisher, startDate, endDate, stops } = timetable;
   if (endDate < today && !allowExpired) {
     const message = `The bus feed ended on ${endDate}. To import it anyway, pass --allow-expired.`;
-    throw new HttpError(400, 'expired_feed', message);
+    throw new HttpError(422, 'feed_expired', message);
   }
   const settingsByStationId = await backend.content.getItems(stationSection);
-  const current = findTimetableForDate(await backend.buses.getTimetables(), today);
+  const previous = await backend.buses.getTimetables();
+  const current = findEntryForDate(previous, today);
   const isScheduled = current !== undefined && current.startDate <= today && startDate > today;
   await backend.buses.replace(isScheduled ? [current, timetable] : [timetable], {
     isDryRun: dryRun,
@@ -46,6 +48,12 @@ export async function importBuses(
     stationsWithoutStops: stationsWithoutStops.map(({ name }) => name),
     warnings: [
       ...listDateWarnings(timetable, today, isScheduled),
+      ...previous
+        .filter((other) => other.startDate > today && other.startDate !== startDate)
+        .map(
+          (other) =>
+            `This replaces the feed that was scheduled from ${other.startDate}. Import it again if it still applies.`,
+        ),
       ...network.stations.flatMap((station) =>
         listUnmatchedSettings(station, timetable, settingsByStationId.get(station.id)),
       ),

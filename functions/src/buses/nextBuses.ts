@@ -3,9 +3,10 @@ import { formatClockTime, formatInstant, shiftDate } from '@ekimae/contract/serv
 import type { UtcOffset } from '@ekimae/contract/timetable';
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { type BusTimetable, findTimetableForDate } from './busTimetable';
+import type { BusTimetable } from './busTimetable';
 import { isServiceRunning } from '../gtfs/services';
 import { getServiceDayStartMs } from '../gtfs/timeZone';
+import { findEntryForDate } from '../timetable/timeline';
 
 /** More than a screen shows, so that a stored copy stays useful offline. */
 const DEPARTURE_COUNT = 10;
@@ -21,7 +22,7 @@ export interface BusServiceDay {
 /** From yesterday, whose buses can run past midnight. */
 export function listBusServiceDays(timetables: BusTimetable[], today: string): BusServiceDay[] {
   return DAY_OFFSETS.map((offset) => shiftDate(today, offset)).flatMap((date) => {
-    const timetable = findTimetableForDate(timetables, date);
+    const timetable = findEntryForDate(timetables, date);
     if (!timetable) return [];
     return [{ date, timetable, startMs: getServiceDayStartMs(date, timetable.timeZone) }];
   });

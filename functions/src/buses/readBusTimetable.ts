@@ -4,11 +4,12 @@ import { secondsInMinute } from 'date-fns/constants';
 import type { BusPattern, BusTimetable, ImportedStop } from './busTimetable';
 import { type BusCall, type BusTrip, readBusTrips } from './readBusTrips';
 import { IMPORT_RADIUS_METRES } from './stationStops';
-import { getOrInsert } from '../collections';
+import { getOrInsert, groupBy } from '../collections';
+import { findDateRange, getStartDate } from '../gtfs/dateRange';
 import { getDistanceMetres } from '../gtfs/distance';
 import { openFeed } from '../gtfs/Feed';
 import { createFeedError, createFeedLimitError } from '../gtfs/feedError';
-import { readServices, type Service } from '../gtfs/services';
+import { readServices } from '../gtfs/services';
 import {
   type FeedStop,
   readAgency,
@@ -19,7 +20,11 @@ import {
 
 const MAX_DEPARTURE_COUNT = 2_000_000;
 
-export async function readBusTimetable(zip: Buffer, stations: Station[]): Promise<BusTimetable> {
+export async function readBusTimetable(
+  zip: Buffer,
+  stations: Station[],
+  today: string,
+): Promise<BusTimetable> {
   const feed = await openFeed(zip);
   const agency = await readAgency(feed);
   const feedInfo = await readFeedInfo(feed);
@@ -35,28 +40,20 @@ export async function readBusTimetable(zip: Buffer, stations: Station[]): Promis
   if (stops.length === 0) {
     throw createFeedError(`No bus leaves from within ${IMPORT_RADIUS_METRES} m of any station.`);
   }
-  const serviceIds = new Set(trips.map(({ serviceId }) => serviceId));
-  const usedServices = Object.fromEntries([...services].filter(([id]) => serviceIds.has(id)));
+  const tripsByServiceId = [...groupBy(trips, ({ serviceId }) => serviceId)];
+  const dateRange = findDateRange(
+    new Map(tripsByServiceId.map(([id, serviceTrips]) => [services.get(id)!, serviceTrips.length])),
+    today,
+  );
   return {
     publisher: feedInfo?.publisher || agency.name,
     timeZone: agency.timeZone,
-    ...getDateRange(Object.values(usedServices)),
+    startDate: getStartDate(dateRange, feedInfo),
+    endDate: dateRange.lastDate,
     stationIds: stations.map(({ id }) => id),
-    services: usedServices,
+    services: Object.fromEntries(tripsByServiceId.map(([id]) => [id, services.get(id)!])),
     stops,
   };
-}
-
-function getDateRange(services: Service[]) {
-  const dates = services
-    .flatMap(({ weekly, exceptions }) => [
-      ...(weekly ? [weekly.startDate, weekly.endDate] : []),
-      ...Object.keys(exceptions).filter((date) => exceptions[date]),
-    ])
-    .sort();
-  const [startDate, endDate] = [dates[0], dates.at(-1)];
-  if (!startDate || !endDate) throw createFeedError('The buses near the stations run on no date.');
-  return { startDate, endDate };
 }
 
 /** Spreads untimed stops evenly between the timed ones, rounding down so that no bus is missed. */

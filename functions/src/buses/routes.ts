@@ -2,7 +2,6 @@ import { busImportOptionsSchema, type BusStopList, type StationBuses } from '@ek
 import { Router } from 'express';
 
 import type { Backend } from '../backend';
-import { findTimetableForDate } from './busTimetable';
 import { importBuses } from './importBuses';
 import { listBusServiceDays, listNextBuses } from './nextBuses';
 import { listStationStops, selectShownStops } from './stationStops';
@@ -12,12 +11,13 @@ import { HttpError } from '../http/HttpError';
 import { getBinaryBody, parseInput } from '../http/request';
 import { stationSection } from '../stations/contentSections';
 import { getRequiredStation } from '../stations/routes';
+import { findEntryForDate } from '../timetable/timeline';
 
 /** Null if the station did not exist when buses were last imported, or if they never were. */
 async function findStationStops(backend: Backend, stationId: string) {
   const station = await getRequiredStation(backend, stationId);
   const { serviceDate } = await backend.releases.getActive();
-  const timetable = findTimetableForDate(await backend.buses.getTimetables(), serviceDate);
+  const timetable = findEntryForDate(await backend.buses.getTimetables(), serviceDate);
   if (!timetable?.stationIds.includes(station.id)) return null;
   const settings = (await backend.content.getItems(stationSection)).get(station.id);
   const allStops = listStationStops(station, timetable, settings);

@@ -21,10 +21,11 @@ import { isAlightAlertEnabled, type LinePlan, planLines, toLines, toStations } f
 import { type NetworkFile, parseNetworkFile } from './networkFile';
 import { findNetworkFileProblems } from './networkFileChecks';
 import { buildPatterns } from './patterns';
-import { type FeedTrip, isRailRoute, readRailTrips } from './railTrips';
+import { type FeedTrip, isRailRoute, readRailTrips, warnOfTrips } from './railTrips';
 import { applyStationSettings, buildStations, listServedStops } from './stations';
 import { createTripClassifier, listTrainTypes } from './trainTypes';
 import { buildTripTable } from './tripTable';
+import { getStartDate } from '../../gtfs/dateRange';
 
 export interface ReleaseInput {
   zip: Buffer;
@@ -64,6 +65,11 @@ export async function buildRelease(input: ReleaseInput): Promise<BuiltRelease> {
     countDailyRuns(trip) * serviceUsage.get(trip.service)!.dayCount;
   const trips = tables.trips.filter((trip) => countRuns(trip) > 0);
   if (trips.length === 0) throw createFeedError('No rail trip runs on any date.');
+  warnOfTrips(
+    warnings,
+    tables.trips.filter((trip) => countRuns(trip) === 0).map(({ id }) => id),
+    `left out for running on no date from ${calendar.firstDate} to ${calendar.lastDate}`,
+  );
 
   const servedStops = listServedStops(trips);
   const stationsByStop = buildStations({ stops, servedStops, getTranslations, previousStationIds });
@@ -88,16 +94,13 @@ export async function buildRelease(input: ReleaseInput): Promise<BuiltRelease> {
     ...buildTripTable({ plans, stationsByStop, frequencies, serviceUsage, classifyTrip }),
   };
   const { network } = data;
-  const declaredStartDate = info?.startDate ?? calendar.firstDate;
-  const isDeclaredStartInRange =
-    declaredStartDate > calendar.firstDate && declaredStartDate <= calendar.lastDate;
   const summary: ReleaseSummary = {
     id: network.releaseId,
     name: network.name,
     timeZone: network.timeZone,
     feedVersion: info?.version ?? null,
     importedAt: formatInstant(nowMs),
-    startDate: isDeclaredStartInRange ? declaredStartDate : calendar.firstDate,
+    startDate: getStartDate(calendar, info),
     endDate: calendar.lastDate,
     hasNetworkFile: networkYaml !== undefined,
     stationCount: network.stations.length,

@@ -1,8 +1,8 @@
 import { getDayOfWeek, isWeekendDate, shiftDate } from '@ekimae/contract/serviceTime';
 import type { DayType } from '@ekimae/contract/timetable';
 
-import { findDateRange } from './dateRange';
 import { getOrInsert } from '../../collections';
+import { findDateRange } from '../../gtfs/dateRange';
 import { createFeedLimitError } from '../../gtfs/feedError';
 import { isServiceRunning, listAddedDates, type Service } from '../../gtfs/services';
 import type { ReleaseCalendar, Schedule } from '../releaseData';

@@ -88,3 +88,17 @@ test('a time that is slightly out of order is a warning', async () => {
 
   expect(warnings).toEqual(['Trips whose times go backwards: 1, such as "down-1".']);
 });
+
+test('a trip whose dates are all outside the calendar is a warning', async () => {
+  const trips = [
+    { id: 'regular', calls: ['A 08:00', 'B 08:10'] },
+    { id: 'summer', serviceId: 'extra', calls: ['A 09:00', 'B 09:10'] },
+  ];
+  const tables = { 'calendar_dates.txt': 'service_id,date,exception_type\nextra,20270801,1\n' };
+
+  const { warnings } = await buildTestRelease({ trips, endDate: '20270331', tables });
+
+  expect(warnings).toEqual([
+    'Trips left out for running on no date from 2023-01-01 to 2027-03-31: 1, such as "summer".',
+  ]);
+});

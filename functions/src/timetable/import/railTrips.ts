@@ -52,11 +52,16 @@ export function isRailRoute({ type }: FeedRoute): boolean {
 
 /** The calls at which a train stops. Its last call counts, since it is the destination. */
 export function listStoppingCalls({ calls }: FeedTrip): FeedCall[] {
-  const stoppingFlags = CALL_FLAGS.canBoard | CALL_FLAGS.canAlight;
-  return calls.filter((call, index) => call.flags & stoppingFlags || index === calls.length - 1);
+  return calls.filter((call, index) => isPassengerStop(call) || index === calls.length - 1);
 }
 
-/** The trips of rail routes that have at least two stop times, one of them timed. */
+/** Adds a warning that counts `tripIds`, unless there are none. */
+export function warnOfTrips(warnings: string[], tripIds: string[], problem: string): void {
+  if (tripIds.length === 0) return;
+  warnings.push(`Trips ${problem}: ${tripIds.length}, such as "${tripIds[0]}".`);
+}
+
+/** The passenger trips of rail routes that have at least two stop times, one of them timed. */
 export async function readRailTrips(
   feed: Feed,
   tables: FeedTables,
@@ -77,15 +82,15 @@ export async function readRailTrips(
       incompleteIds.push(trip.id);
       continue;
     }
+    // An empty train's depot would otherwise become a station.
+    if (!trip.calls.some(isPassengerStop)) continue;
     sortCalls(trip);
     interpolateTimes(trip.calls);
     if (!checkTimeOrder(trip)) backwardIds.push(trip.id);
     trips.push(trip);
   }
-  const addWarning = (ids: string[], problem: string) =>
-    ids.length > 0 && warnings.push(`Trips ${problem}: ${ids.length}, such as "${ids[0]}".`);
-  addWarning(incompleteIds, 'left out for having under two stop times or no times');
-  addWarning(backwardIds, 'whose times go backwards');
+  warnOfTrips(warnings, incompleteIds, 'left out for having under two stop times or no times');
+  warnOfTrips(warnings, backwardIds, 'whose times go backwards');
   return trips;
 }
 
@@ -161,6 +166,10 @@ async function readCalls(
 
 function isTimed({ flags }: FeedCall): boolean {
   return (flags & CALL_FLAGS.isTimed) !== 0;
+}
+
+function isPassengerStop({ flags }: FeedCall): boolean {
+  return (flags & (CALL_FLAGS.canBoard | CALL_FLAGS.canAlight)) !== 0;
 }
 
 function sortCalls({ id, calls }: FeedTrip): void {

@@ -50,6 +50,14 @@ describe('platforms', () => {
     ]);
   });
 
+  test('give an infill station its number with a letter', async () => {
+    const stops = [createStop('infill', '伏石', 0, { stop_code: 'K04A' })];
+
+    const stations = await importStations(createFeed(stops, ['infill']));
+
+    expect(stations).toMatchObject([{ stationCodes: ['K04A'] }]);
+  });
+
   test('that no trip uses are still known, for platform changes', async () => {
     const { active } = await buildTestRelease(createFeed(PARENT_STOPS, ['p2']));
 
@@ -122,4 +130,22 @@ test("the network file overrides a station's name, reading and numbers", async (
   );
 
   expect(stations).toMatchObject([{ name: 'Mita', reading: 'みた', stationCodes: ['A08'] }]);
+});
+
+test('the depot of a train that carries no passengers is not a station', async () => {
+  const emptyCalls = ['B', 'depot'].map((id, index) => ({
+    stop_id: id,
+    arrival_time: `09:0${index}:00`,
+    departure_time: `09:0${index}:00`,
+    pickup_type: 1,
+    drop_off_type: 1,
+  }));
+  const trips = [
+    { id: 'service', calls: ['A 08:00', 'B 08:10'] },
+    { id: 'empty', calls: emptyCalls },
+  ];
+
+  const stations = await importStations({ trips });
+
+  expect(stations.map(({ id }) => id)).toEqual(['A', 'B']);
 });

@@ -1,8 +1,9 @@
 import { countDaysBetween, shiftDate } from '@ekimae/contract/serviceTime';
 
-import { sumBy } from '../../collections';
-import { createFeedError } from '../../gtfs/feedError';
-import { listAddedDates, type Service } from '../../gtfs/services';
+import { sumBy } from '../collections';
+import { createFeedError } from './feedError';
+import { listAddedDates, type Service } from './services';
+import type { FeedInfo } from './tables';
 
 /** Open-ended calendars, such as 2000 to 2099, are cut to this many days on each side of today. */
 const HORIZON_DAY_COUNT = 5 * 366;
@@ -23,7 +24,7 @@ export function findDateRange(tripCountsByService: ReadonlyMap<Service, number>,
     })
     .sort();
   const [earliestBound, latestBound] = [bounds[0], bounds.at(-1)];
-  if (!earliestBound || !latestBound) throw createFeedError('No rail trip runs on any date.');
+  if (!earliestBound || !latestBound) throw createFeedError('No trip runs on any date.');
 
   const addedDates = new Set(services.flatMap(listAddedDates));
   function extendBound(date: string, step: number): string {
@@ -38,4 +39,13 @@ export function findDateRange(tripCountsByService: ReadonlyMap<Service, number>,
       ? shiftDate(nearestCoveredDate, step * HORIZON_DAY_COUNT)
       : date;
   return { firstDate: limitToHorizon(firstDate, -1), lastDate: limitToHorizon(lastDate, 1) };
+}
+
+/** The date from which a feed replaces the previous one: `feed_start_date` if it is in the range. */
+export function getStartDate(
+  { firstDate, lastDate }: { firstDate: string; lastDate: string },
+  info: FeedInfo | undefined,
+): string {
+  const declaredDate = info?.startDate ?? firstDate;
+  return declaredDate > firstDate && declaredDate <= lastDate ? declaredDate : firstDate;
 }
