@@ -7,6 +7,7 @@ import {
   type PublicationResult,
 } from '@ekimae/contract/content';
 import { MAX_YAML_BYTES } from '@ekimae/contract/releases';
+import { normalizeStaffYaml } from '@ekimae/contract/staffYaml';
 import type { Command } from 'commander';
 import { isScalar, parseDocument, visit } from 'yaml';
 
@@ -18,7 +19,7 @@ const MAX_LISTED_ID_COUNT = 10;
 /** The value of every `image` key. The server reports syntax errors. */
 function listImagePaths(yaml: string): Set<string> {
   const imagePaths = new Set<string>();
-  visit(parseDocument(yaml, { schema: 'failsafe' }), {
+  visit(parseDocument(normalizeStaffYaml(yaml), { schema: 'failsafe' }), {
     Pair(_index, { key, value }) {
       if (isScalar(key) && key.value === 'image' && isScalar(value)) {
         imagePaths.add(String(value.value).trim());

@@ -56,6 +56,15 @@ describe('publish-content', () => {
     expect((await server.rider.get('/v1/stations/B')).data.layoutImages).toEqual([]);
   });
 
+  test('uploads the images of a file with CR line endings and no-break spaces', async () => {
+    const yaml = 'stations:\r- id: C\r  floorMaps:\r  - level: 1F\r    image:\u00A0maps/1f.png\r';
+    const yamlPath = await writeInput('content/pasted.yaml', yaml);
+
+    const { stdout } = await runTestCli(server, ['publish-content', yamlPath]);
+
+    expect(stdout).toContain('Published.');
+  });
+
   test('fails with the line of a missing image', async () => {
     const yamlPath = await writeMapContent('A', 'maps/2f.png');
 

@@ -45,6 +45,8 @@ export interface ContentSection<Input = unknown, Item = unknown> {
   buildItem(input: Input, context: ItemContext, previous: Item | undefined): Item | Promise<Item>;
   /** Reports what still refers to a removed item. Runs after every section has been applied. */
   checkRemoval?(id: string, context: ItemContext): void;
+  /** The images that a stored item uses. Those that no item uses are deleted. */
+  listImages?(item: Item): ContentImage[];
   /** A stored item for which this is true is deleted when its section is next published. */
   isExpired?(item: Item, nowMs: number): boolean;
 }

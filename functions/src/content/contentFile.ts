@@ -19,6 +19,7 @@ export interface ContentFile {
 }
 
 const defaultIdSchema = z.object({ id: yamlTextSchema }).transform(({ id }) => id);
+const listSchema = z.array(z.unknown());
 const itemMapSchema = z.looseObject({ remove: yamlBooleanSchema.default(false) });
 
 /** Validates item by item, so that one invalid item does not hide the problems of the others. */
@@ -58,7 +59,6 @@ export function parseContentFile(
   }
 
   function readSection(section: ContentSection): Map<string, FileItem> {
-    const listSchema = z.array(z.unknown(), 'Expected a list, with "- " before each item');
     const items = new Map<string, FileItem>();
     validate(listSchema, yaml.value[section.key], [section.key])?.forEach((rawItem, index) => {
       const path: FileItem['path'] = [section.key, index];

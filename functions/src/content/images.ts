@@ -1,16 +1,24 @@
 import { createHash } from 'node:crypto';
 
 import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE_PIXELS } from '@ekimae/contract/content';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Firestore } from 'firebase-admin/firestore';
 import { imageSize } from 'image-size';
 
 import type { ContentImage } from './ContentSection';
+import type { BackendContext } from '../context';
+import { HttpError } from '../http/HttpError';
+import { withFirestoreTimeout } from '../storage/withFirestoreTimeout';
 
 const COLLECTION = 'images';
 const FORMAT_VERSION = 1;
 const SUPPORTED_TYPES = ['png', 'jpg', 'webp'];
 /** EXIF orientations from this one upwards turn the image on its side. */
 const FIRST_SIDEWAYS_ORIENTATION = 5;
+/** Longer than operatorApi's timeout, so no running publication has written an image of this age. */
+const MIN_DELETION_AGE_MS = millisecondsInHour;
+
+type ImageStorage = Pick<BackendContext, 'firestore' | 'clock'>;
 
 function readHeader(bytes: Buffer) {
   try {
@@ -40,25 +48,43 @@ export function inspectImage(bytes: Buffer): ContentImage | { problem: string } 
     : { fileName, width, height };
 }
 
-/** Writes each image that is not stored yet, in a commit of its own to stay under the size limit. */
+/**
+ * Writes each image in a commit of its own, to stay under the size limit. A stored image is written
+ * again, so that a concurrent `deleteUnusedImages` leaves it alone.
+ */
 export async function writeImages(
-  firestore: Firestore,
+  { firestore, clock }: ImageStorage,
   bytesByFileName: ReadonlyMap<string, Buffer>,
 ): Promise<void> {
-  if (bytesByFileName.size === 0) return;
-  const references = [...bytesByFileName.keys()].map((fileName) =>
-    firestore.collection(COLLECTION).doc(fileName),
-  );
-  const snapshots = await firestore.getAll(...references, { fieldMask: ['version'] });
+  const fields = { version: FORMAT_VERSION, writtenAtMs: clock.getNowMs() };
   await Promise.all(
-    snapshots
-      .filter(({ exists }) => !exists)
-      .map(({ ref, id }) => ref.set({ version: FORMAT_VERSION, bytes: bytesByFileName.get(id) })),
+    [...bytesByFileName].map(([fileName, bytes]) =>
+      firestore
+        .collection(COLLECTION)
+        .doc(fileName)
+        .set({ ...fields, bytes }),
+    ),
+  );
+}
+
+export async function deleteUnusedImages(
+  { firestore, clock }: ImageStorage,
+  usedFileNames: ReadonlySet<string>,
+): Promise<void> {
+  const { docs } = await firestore
+    .collection(COLLECTION)
+    .where('writtenAtMs', '<', clock.getNowMs() - MIN_DELETION_AGE_MS)
+    .select()
+    .get();
+  await Promise.all(
+    docs
+      .filter(({ id }) => !usedFileNames.has(id))
+      .map(({ ref, updateTime }) => ref.delete({ lastUpdateTime: updateTime })),
   );
 }
 
 export async function readImage(firestore: Firestore, fileName: string): Promise<Buffer> {
-  const snapshot = await firestore.collection(COLLECTION).doc(fileName).get();
-  if (!snapshot.exists) throw new Error(`Image ${fileName} is published but not stored.`);
+  const snapshot = await withFirestoreTimeout(firestore.collection(COLLECTION).doc(fileName).get());
+  if (!snapshot.exists) throw new HttpError(404, 'not_found', `Image ${fileName} is not stored.`);
   return snapshot.get('bytes');
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { MAX_IMAGE_BYTES } from '@ekimae/contract/content';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { type DirectBackend, startDirectBackend } from '@/dev/backend/directBackend';
 import { publishContent } from '@/dev/backend/publishContent';
@@ -119,6 +120,29 @@ describe('applying a file', () => {
 
     const [shop] = (await server.rider.get('/v1/stations/A')).data.shops;
     expect(shop).toMatchObject({ id: '007', name: 'No', hours: '7:00', floor: '1' });
+  });
+});
+
+describe('a replaced image', () => {
+  beforeEach(async () => {
+    const images = { 'kept.png': renderTestImage({ width: 8 }), 'map.png': renderTestImage() };
+    await publish(createMapContent('kept.png', 'map.png'), { images });
+    images['map.png'] = renderTestImage({ width: 9 });
+    await publish(createMapContent('kept.png', 'map.png'), { images });
+  });
+
+  test('is kept while a concurrent publication could be using it', async () => {
+    expect(await listImages()).toHaveLength(3);
+  });
+
+  test('is deleted by a later publication, which keeps the images in use', async () => {
+    server.clock.advanceBy(2 * millisecondsInHour);
+
+    await publish({ shops: [createShop('1')] });
+
+    const { layoutImages } = (await server.rider.get('/v1/stations/A')).data;
+    const expectedIds = layoutImages.map(({ url }: { url: string }) => url.split('/').at(-1));
+    expect((await listImages()).map(({ id }) => id).sort()).toEqual(expectedIds.sort());
   });
 });
 

@@ -25,6 +25,7 @@ export const stationSection: ContentSection<StationInput, PublishedStation> = {
     });
     return { ...input, floorMaps };
   },
+  listImages: ({ floorMaps }) => floorMaps,
 };
 
 export const shopSection: ContentSection<Shop, Shop> = {

@@ -79,7 +79,6 @@ const busStopSettingsSchema = z.strictObject({
   bay: yamlTextSchema.optional(),
   inForecourt: yamlBooleanSchema.optional(),
 });
-export type BusStopSettings = z.output<typeof busStopSettingsSchema>;
 
 export const stationInputSchema = z.strictObject({
   id: yamlTextSchema,

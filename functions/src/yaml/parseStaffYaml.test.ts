@@ -44,6 +44,7 @@ test.each([
   ['colour: 001100', { colour: '#001100' }],
   ['\uFEFFid: A\r\ncount: 2\r\n', { id: 'A', count: 2 }],
   ['id:\u00A0A\rcount: 2', { id: 'A', count: 2 }],
+  ['id：A\nitems:\n  -\u3000name:\u3000B\u3000C', { id: 'A', items: [{ name: 'B\u3000C' }] }],
   ['# only a comment', {}],
   ['items: [&a { name: A }, { <<: *a }]', { items: [{ name: 'A' }, { name: 'A' }] }],
 ])('reads %j', (text, expected) => {
@@ -71,6 +72,10 @@ test.each([
     'items:\n  - name: A\n\u3000time: 7:00',
     'line 3: Indent with spaces',
   ],
+  ['no space after a colon', 'id:A\ncount: 1', 'line 1: Expected "key: value"'],
+  ['a colon in an unquoted value', 'id: A: B', 'line 1: Quote a value that contains'],
+  ['a second document', 'id: A\n---\ncount: 1', 'line 2: Remove the "---"'],
+  ['a list without dashes', 'items:\n  name: A', 'line 1: items: Expected a list'],
   ['undecodable bytes', 'count: 1\nid: \uFFFD', 'line 2: Not UTF-8'],
   ['an unquoted leading wildcard', 'count: 1\nid: *K', 'line 2: *K refers to no anchor'],
   ['too many bytes', '#'.repeat(MAX_YAML_BYTES + 1), `the limit is ${MAX_YAML_BYTES}`],

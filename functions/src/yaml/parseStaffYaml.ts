@@ -1,11 +1,28 @@
 import { MAX_YAML_BYTES } from '@ekimae/contract/releases';
-import { type Document, isMap, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
+import { normalizeStaffYaml } from '@ekimae/contract/staffYaml';
+import {
+  type Document,
+  type ErrorCode,
+  isMap,
+  isNode,
+  isScalar,
+  LineCounter,
+  parseDocument,
+  visit,
+} from 'yaml';
 import type { z } from 'zod';
 
 import { HttpError } from '../http/HttpError';
 
 const MAX_LISTED_PROBLEM_COUNT = 500;
 const MAX_ALIAS_COUNT = 10_000;
+/** The parser describes these common mistakes in the terms of the YAML specification. */
+const SYNTAX_MESSAGES: Partial<Record<ErrorCode, string>> = {
+  MULTILINE_IMPLICIT_KEY: 'Expected "key: value", with a space after the colon.',
+  BLOCK_AS_IMPLICIT_KEY: 'Quote a value that contains ": ", or check the next line\'s indentation.',
+  BAD_SCALAR_START: 'Quote a value that starts with a symbol.',
+  MULTIPLE_DOCS: 'Remove the "---". A file holds one document.',
+};
 
 export interface YamlProblem {
   /** The keys and indexes that lead to the value, such as `['lines', 0, 'id']`. */
@@ -35,8 +52,7 @@ export function parseStaffYaml<Schema extends z.ZodType>(
     const message = `${fileName} has ${byteCount} bytes; the limit is ${MAX_YAML_BYTES}.`;
     throw new HttpError(413, 'payload_too_large', message);
   }
-  // Text pasted from a web page has no-break spaces, which YAML does not treat as spaces.
-  const text = fileText.replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
+  const text = normalizeStaffYaml(fileText);
   const lineCounter = new LineCounter();
   const document = parseDocument(text, {
     schema: 'failsafe',
@@ -87,7 +103,10 @@ function listSyntaxProblems(text: string, document: Document) {
       { offset: indentOffset, message: 'Indent with spaces, not tabs or full-width spaces.' },
     ];
   }
-  const problems = document.errors.map(({ pos, message }) => ({ offset: pos[0], message }));
+  const problems = document.errors.map(({ pos, code, message }) => ({
+    offset: pos[0],
+    message: SYNTAX_MESSAGES[code] ?? message,
+  }));
   const anchors = new Set<string | undefined>();
   visit(document, {
     Value: (_key, { anchor }) => void anchors.add(anchor),
@@ -126,6 +145,9 @@ export function toProblems(issue: z.core.$ZodIssue): YamlProblem[] {
   }
   if (input === undefined && issue.code !== 'custom') {
     return [{ path, message: 'A value is required' }];
+  }
+  if (issue.code === 'invalid_type' && issue.expected === 'array') {
+    return [{ path, message: 'Expected a list, with "- " before each item' }];
   }
   const isScalarInput = typeof input === 'string' || typeof input === 'number';
   return [
