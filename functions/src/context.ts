@@ -4,10 +4,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { BackendConfig } from './config';
 
+/** Pass an error as `details` itself: Cloud Functions logs one inside an object as `{}`. */
 export interface Logger {
-  info(message: string, details?: object): void;
-  warn(message: string, details?: object): void;
-  error(message: string, details?: object): void;
+  info(message: string, details?: unknown): void;
+  warn(message: string, details?: unknown): void;
+  error(message: string, details?: unknown): void;
 }
 
 /** Everything that the backend takes from its host. */

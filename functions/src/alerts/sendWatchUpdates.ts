@@ -45,7 +45,7 @@ async function updateWatch(backend: Backend, live: LiveData, snapshot: QueryDocu
       : snapshot.ref.delete(precondition));
   } catch (error) {
     if (REPLACED_WATCH_CODES.includes((error as { code: GrpcStatus }).code)) return;
-    backend.logger.warn(`Updating the alert of device ${snapshot.id} failed`, { error });
+    backend.logger.warn(`Updating the alert of device ${snapshot.id} failed`, error);
   }
 }
 

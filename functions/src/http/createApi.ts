@@ -71,7 +71,7 @@ function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const { status, code, message, retryAfterSeconds } = toHttpError(error);
     if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
-    if (status >= 500) logger.error(`${request.method} ${request.path} failed`, error as Error);
+    if (status >= 500) logger.error(`${request.method} ${request.path} failed`, error);
     const body: ErrorResponse = { error: { code, message } };
     response.status(status).set('Cache-Control', CACHE_CONTROL.private).json(body);
   };

@@ -6,6 +6,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { verifyIdToken } from '../http/authentication';
 import { HttpError } from '../http/HttpError';
+import { withFirestoreTimeout } from '../storage/withFirestoreTimeout';
 
 interface MemberDocument extends Omit<Member, 'userId'> {
   version: 1;
@@ -17,7 +18,7 @@ export function getMemberReference(firestore: Firestore, userId: string): Docume
 }
 
 export async function findMember(firestore: Firestore, userId: string): Promise<Member | null> {
-  const snapshot = await getMemberReference(firestore, userId).get();
+  const snapshot = await withFirestoreTimeout(getMemberReference(firestore, userId).get());
   if (!snapshot.exists) return null;
   const { email, nickname, birthYear, createdAt } = snapshot.data() as MemberDocument;
   return { userId, email, nickname, birthYear, createdAt };

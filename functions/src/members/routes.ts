@@ -15,6 +15,7 @@ import type { FeatureRoutes } from '../http/FeatureRoutes';
 import { HttpError } from '../http/HttpError';
 import { parseInput } from '../http/request';
 import { getClientAddress } from '../rateLimit/clientAddress';
+import { withFirestoreTimeout } from '../storage/withFirestoreTimeout';
 
 const MAX_SIGN_IN_AGE_SECONDS = 300;
 
@@ -55,7 +56,9 @@ export function createMemberRoutes(backend: Backend): FeatureRoutes {
     }
     // The user goes first: from then on, the onDelete trigger finishes an interrupted deletion.
     await backend.auth.deleteUser(token.uid);
-    await deleteMemberData(backend.firestore, token.uid);
+    await withFirestoreTimeout(deleteMemberData(backend.firestore, token.uid)).catch((error) =>
+      backend.logger.warn(`Deleting the data of user ${token.uid} failed`, error),
+    );
     response.json({});
   });
 

@@ -10,6 +10,7 @@ import type { CollectionReference, DocumentSnapshot, Timestamp } from 'firebase-
 
 import type { BackendContext } from '../context';
 import { HttpError } from '../http/HttpError';
+import { withFirestoreTimeout } from '../storage/withFirestoreTimeout';
 
 const SECRET_LENGTH = DEVICE_SECRET_BYTE_COUNT * 2;
 const SECRET_PATTERN = new RegExp(`^[0-9a-f]{${SECRET_LENGTH}}$`);
@@ -51,7 +52,7 @@ export async function authenticateDevice(
   context: BackendContext,
   request: Request,
 ): Promise<string> {
-  const snapshot = await getDevices(context).doc(getDeviceId(request)).get();
+  const snapshot = await withFirestoreTimeout(getDevices(context).doc(getDeviceId(request)).get());
   if (!readActiveDevice(context, snapshot)) {
     throw new HttpError(401, 'unknown_device', 'The device secret has no active registration.');
   }

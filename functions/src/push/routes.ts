@@ -9,6 +9,7 @@ import type { FeatureRoutes } from '../http/FeatureRoutes';
 import { parseInput } from '../http/request';
 import { getClientAddress } from '../rateLimit/clientAddress';
 import { RateLimiter } from '../rateLimit/RateLimiter';
+import { withFirestoreTimeout } from '../storage/withFirestoreTimeout';
 
 export const MAX_NEW_DEVICES_PER_HOUR = 100;
 export const MAX_DEVICE_UPDATES_PER_HOUR = 60;
@@ -28,7 +29,8 @@ export function createPushRoutes(backend: Backend): FeatureRoutes {
 
   async function writeDevice(request: Request, fields: Pick<Device, 'token' | 'lineIds'>) {
     const reference = getDevices(backend).doc(getDeviceId(request));
-    const isActive = readActiveDevice(backend, await reference.get()) !== null;
+    const isActive =
+      readActiveDevice(backend, await withFirestoreTimeout(reference.get())) !== null;
     if (isActive) await updateLimiter.consume(reference.id);
     else await creationLimiter.consume(getClientAddress(request));
 

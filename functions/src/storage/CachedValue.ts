@@ -80,7 +80,7 @@ export class CachedValue<Value> {
       this.appliedLoadNumber = loadNumber;
       this.loaded = { value, loadedAtMs };
     } catch (error) {
-      this.context.logger.warn(`Loading ${this.name} failed`, error as Error);
+      this.context.logger.warn(`Loading ${this.name} failed`, error);
     }
   }
 }

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type DocumentReference, GrpcStatus } from 'firebase-admin/firestore';
 
+import { withFirestoreTimeout } from './withFirestoreTimeout';
 import { HttpError } from '../http/HttpError';
 
 const MAX_ATTEMPT_COUNT = 20;
@@ -29,7 +30,7 @@ export async function updateOptimistically<Data extends object, Result>(
   decide: (current: Data | undefined) => Decision<Data, Result> | Promise<Decision<Data, Result>>,
 ): Promise<Result> {
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
-    const snapshot = await reference.get();
+    const snapshot = await withFirestoreTimeout(reference.get());
     const { data, result } = await decide(snapshot.data() as Data | undefined);
     if (!data) return result;
     try {

@@ -14,10 +14,11 @@ import {
 } from './catalog';
 import { Release } from './Release';
 import { deleteUnusedChunks, readChunks, writeChunks } from './releaseChunks';
-import type { ReleaseData } from './releaseData';
+import { RELEASE_FORMAT_VERSION, type ReleaseData } from './releaseData';
 import { getServiceDateInZone } from '../gtfs/timeZone';
 import { HttpError } from '../http/HttpError';
 import { CachedValue } from '../storage/CachedValue';
+import { withFirestoreTimeout } from '../storage/withFirestoreTimeout';
 
 const CATALOG_PATH = 'timetable/catalog';
 
@@ -55,7 +56,7 @@ export class ReleaseStore {
   }
 
   async readCatalog(): Promise<Catalog> {
-    return toCatalog(await this.context.firestore.doc(CATALOG_PATH).get());
+    return toCatalog(await withFirestoreTimeout(this.context.firestore.doc(CATALOG_PATH).get()));
   }
 
   /** Riders see nothing of the release until the catalog, which is written last, lists it. */
@@ -68,7 +69,7 @@ export class ReleaseStore {
     );
     // The import has succeeded by now, and the next one deletes whatever remains.
     await deleteUnusedChunks(firestore, change, clock.getNowMs()).catch((error: unknown) =>
-      logger.warn('Deleting old releases failed', { error }),
+      logger.warn('Deleting old releases failed', error),
     );
     return change.after;
   }
@@ -123,10 +124,12 @@ export class ReleaseStore {
   }
 }
 
-/** Releases in another format count as absent, so that they cannot block the import that replaces them. */
+/** A later format is met after a deploy is rolled back. Read as empty, it would be overwritten. */
 function toCatalog(snapshot: DocumentSnapshot): Catalog {
-  const catalog = snapshot.data() as Catalog | undefined;
-  return catalog?.version === EMPTY_CATALOG.version ? catalog : EMPTY_CATALOG;
+  const catalog = (snapshot.data() as Catalog | undefined) ?? EMPTY_CATALOG;
+  if (catalog.version === RELEASE_FORMAT_VERSION) return catalog;
+  const message = `The timetable has format version ${catalog.version}, and these functions read ${RELEASE_FORMAT_VERSION}. Deploy the latest functions.`;
+  throw new HttpError(503, 'unavailable', message);
 }
 
 function isNonEmpty<Item>(items: Item[]): items is [Item, ...Item[]] {

@@ -77,7 +77,10 @@ export interface ReleaseCalendar {
   scheduleIndexes: number[];
 }
 
-/** Everything that one import produces. A change to it needs a new `RELEASE_FORMAT_VERSION`. */
+/**
+ * Everything that one import produces, as it is stored. Stored releases must stay readable: an
+ * incompatible change needs a new `RELEASE_FORMAT_VERSION`, and a conversion from the earlier ones.
+ */
 export interface ReleaseData {
   network: Network;
   settings: ReleaseSettings;

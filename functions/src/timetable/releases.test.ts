@@ -1,9 +1,11 @@
+import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { startDirectBackend } from '@/dev/backend/directBackend';
-import { importFeed, postFeed } from '@/dev/testing/buildFeed';
+import { buildFeed, importFeed, postFeed } from '@/dev/testing/buildFeed';
 
 const TIME = '2027-01-11T14:00:00+09:00';
 const CURRENT_FEED = {
@@ -51,6 +53,25 @@ async function listStoredReleaseIds() {
   return [...new Set(docs.map((snapshot) => snapshot.get('releaseId')))].sort();
 }
 
+/** Their release takes several chunks. */
+function createIncompressibleTrips() {
+  return Array.from({ length: 2000 }, () => ({
+    id: randomBytes(600).toString('base64url'),
+    calls: ['A 08:00', 'B 08:10'],
+  }));
+}
+
+/** Imports `zip` in a child process, and kills that once it has written one chunk. */
+async function killImportAfterFirstChunk(zip) {
+  const script = require.resolve('@/dev/testing/stalledImport');
+  const args = ['--import', 'tsx', script, server.firestoreProjectId, TIME];
+  const child = spawn(process.execPath, args, { stdio: ['pipe', 'pipe', 'inherit'] });
+  child.stdout.once('data', () => child.kill('SIGKILL'));
+  child.stdin.end(zip);
+  const [exitCode, signal] = await once(child, 'exit');
+  if (signal !== 'SIGKILL') throw new Error(`The import exited by itself with code ${exitCode}.`);
+}
+
 describe('an import', () => {
   test('replaces the active release, under new schedule ids', async () => {
     const getScheduleId = async () =>
@@ -64,10 +85,7 @@ describe('an import', () => {
   });
 
   test('that spans several documents is read back whole by another instance', async () => {
-    const trips = Array.from({ length: 2000 }, () => ({
-      id: randomBytes(600).toString('base64url'),
-      calls: ['A 08:00', 'B 08:10'],
-    }));
+    const trips = createIncompressibleTrips();
     await importFeed(server, { trips });
 
     const tripIds = await listTripIds(await startOtherInstance(), '2027-01-11');
@@ -173,11 +191,30 @@ describe('a feed that starts in the future', () => {
   });
 });
 
-describe('an import that dies after writing its chunks', () => {
+test('an import that is killed between two chunks leaves the active release whole', async () => {
+  await killImportAfterFirstChunk(buildFeed({ trips: createIncompressibleTrips() }));
+
+  expect(await listStoredReleaseIds()).toHaveLength(2);
+  expect(await listTripIds(await startOtherInstance(), '2027-01-11')).toEqual(['current']);
+});
+
+test('a catalog in a later format is not overwritten by an import', async () => {
+  const catalog = server.backend.firestore.doc('timetable/catalog');
+  const importer = await startOtherInstance();
+  await getActiveId(importer);
+  await catalog.update({ version: 2 });
+
+  const response = await postFeed(importer, CORRECTED_FEED);
+
+  expect(response.data.error.message).toContain('format version 2');
+  expect((await catalog.get()).get('version')).toBe(2);
+});
+
+describe('an import that fails after writing its chunks', () => {
   beforeEach(async () => {
     const failing = await startOtherInstance();
     const transaction = jest.spyOn(failing.backend.firestore, 'runTransaction');
-    transaction.mockRejectedValueOnce(new Error('The process was killed.'));
+    transaction.mockRejectedValueOnce(new Error('The commit failed.'));
     await postFeed(failing, CORRECTED_FEED);
     transaction.mockRestore();
   });
