@@ -44,7 +44,7 @@ const stampPointSchema = z.object({
 export type StampPoint = z.infer<typeof stampPointSchema>;
 
 /** A stamp rally, with the signed-in member's progress. It runs from `startAt` until `endAt`. */
-export const eventSchema = z.object({
+const eventSchema = z.object({
   id: z.string(),
   title: z.string(),
   description: z.string().nullable(),
@@ -76,7 +76,7 @@ export const stampResponseSchema = z.object({
 });
 export type StampResponse = z.infer<typeof stampResponseSchema>;
 
-export const couponSchema = z.object({
+const couponSchema = z.object({
   id: z.string(),
   title: z.string(),
   terms: z.string().nullable(),

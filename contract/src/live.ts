@@ -54,7 +54,7 @@ export const boardsResponseSchema = z.object({
 });
 export type BoardsResponse = z.infer<typeof boardsResponseSchema>;
 
-export const trainPositionSchema = z.object({
+const trainPositionSchema = z.object({
   /** The trip id. */
   trainId: z.string(),
   serviceDate: dateSchema,

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { instantSchema } from './primitives';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 /** firestore.rules repeats this limit. */
 export const MAX_NICKNAME_LENGTH = 20;
-export const MIN_BIRTH_YEAR = 1900;
+const MIN_BIRTH_YEAR = 1900;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_WAIT_SECONDS = 60;
@@ -22,14 +22,14 @@ export const emailSchema = halfWidthTextSchema
   .max(254, 'This address is too long')
   .pipe(z.email('Enter an address like name@example.com'));
 
-export const passwordSchema = z
+const passwordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`)
   .regex(/[A-Za-z]/, 'Include at least one letter')
   .regex(/\d/, 'Include at least one digit');
 
-export const nicknameSchema = z
+const nicknameSchema = z
   .string()
   .trim()
   .min(1, 'Enter a nickname')

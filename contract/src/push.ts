@@ -8,7 +8,7 @@ export const DEVICE_SECRET_BYTE_COUNT = 32;
 
 /** A registration expires this long after its last write. */
 export const DEVICE_LIFETIME_DAYS = 90;
-export const MAX_PUSH_LINE_COUNT = 200;
+const MAX_PUSH_LINE_COUNT = 200;
 
 /** An APNs device token or an FCM registration token. */
 export const deviceTokenSchema = z.object({

@@ -8,7 +8,7 @@ import {
 import type { UtcOffset } from './timetable';
 
 /** Trains before this hour belong to the previous service date. */
-export const SERVICE_DATE_ROLLOVER_HOUR = 2;
+const SERVICE_DATE_ROLLOVER_HOUR = 2;
 
 function getUtcOffsetMs(instantMs: number, utcOffsets: readonly UtcOffset[]): number {
   const applicable = utcOffsets.findLast((offset) => Date.parse(offset.from) <= instantMs);

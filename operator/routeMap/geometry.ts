@@ -1,6 +1,6 @@
 import { type Capsule, getCapsuleDistance, type Point } from '@ekimae/contract/routeMap';
 
-export const addPoints = (a: Point, b: Point): Point => ({ x: a.x + b.x, y: a.y + b.y });
+const addPoints = (a: Point, b: Point): Point => ({ x: a.x + b.x, y: a.y + b.y });
 export const subtractPoints = (a: Point, b: Point): Point => ({ x: a.x - b.x, y: a.y - b.y });
 export const scalePoint = ({ x, y }: Point, factor: number): Point => ({
   x: x * factor,
