@@ -91,6 +91,8 @@ export class PhoneBrowser {
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     // Metro's sockets would reload the page whenever a source file is saved.
     await context.routeWebSocket(/./, () => {});
+    // On a machine that has only a loopback interface, Chromium reports that it is offline.
+    await context.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: true }));
     const page = await context.newPage();
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
