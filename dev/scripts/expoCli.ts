@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { DEV_PROJECT_DIRECTORY, WEB_EXPORT_DIRECTORY } from './paths';
 import { runProgram } from './runScript';
 
@@ -24,6 +26,9 @@ export async function exportWebApp(): Promise<void> {
     'export',
     '--platform',
     'web',
+    '--no-minify',
+    '--max-workers',
+    String(availableParallelism()),
     '--output-dir',
     WEB_EXPORT_DIRECTORY,
   ]);

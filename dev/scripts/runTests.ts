@@ -24,7 +24,6 @@ function hasBrowserTests(): boolean {
 runScript(async () => {
   const needsBrowser = hasBrowserTests();
   if (needsBrowser) findChromium();
-  await startEmulators({ hasFunctions: true });
-  if (needsBrowser) await exportWebApp();
+  await Promise.all([startEmulators({ hasFunctions: true }), needsBrowser && exportWebApp()]);
   await runProgram('Jest', [process.execPath, JEST_CLI, ...jestArguments]);
 });
