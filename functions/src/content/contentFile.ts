@@ -36,7 +36,7 @@ export function parseContentFile(
     .map((key) => ({ path: [key], message: `Unknown key. ${keysMessage}` }));
   if (Object.keys(yaml.value).length === 0) problems.push({ path: [], message: keysMessage });
 
-  function validate<Value>(schema: z.ZodType<Value>, input: unknown, path: PropertyKey[]) {
+  function validateInput<Value>(schema: z.ZodType<Value>, input: unknown, path: PropertyKey[]) {
     const { data, error } = schema.safeParse(input, { reportInput: true });
     for (const problem of error?.issues.flatMap(toProblems) ?? []) {
       problems.push({ ...problem, path: [...path, ...problem.path] });
@@ -45,22 +45,22 @@ export function parseContentFile(
   }
 
   function readItem(section: ContentSection, rawItem: unknown, path: FileItem['path']) {
-    const itemMap = validate(itemMapSchema, rawItem, path);
+    const itemMap = validateInput(itemMapSchema, rawItem, path);
     if (!itemMap) return {};
     const { remove, ...fields } = itemMap;
     const idSchema = section.idSchema ?? defaultIdSchema;
     if (remove)
-      return { id: validate(idSchema, fields, path), action: { type: 'remove' } as const };
-    const input = validate(section.itemSchema, fields, path);
+      return { id: validateInput(idSchema, fields, path), action: { type: 'remove' } as const };
+    const input = validateInput(section.itemSchema, fields, path);
     if (input === undefined) {
       return { id: idSchema.safeParse(fields).data, action: { type: 'invalid' } as const };
     }
-    return { id: validate(idSchema, fields, path), action: { type: 'put', input } as const };
+    return { id: validateInput(idSchema, fields, path), action: { type: 'put', input } as const };
   }
 
   function readSection(section: ContentSection): Map<string, FileItem> {
     const items = new Map<string, FileItem>();
-    validate(listSchema, yaml.value[section.key], [section.key])?.forEach((rawItem, index) => {
+    validateInput(listSchema, yaml.value[section.key], [section.key])?.forEach((rawItem, index) => {
       const path: FileItem['path'] = [section.key, index];
       const { id, action } = readItem(section, rawItem, path);
       if (id === undefined || !action) return;

@@ -42,8 +42,12 @@ function findStation(stationId: string, path: string[], context: ItemContext): S
   const { stations } = context.network;
   const station = stations.find(({ id }) => id === stationId);
   if (station) return station;
-  const namesake = stations.find(({ name }) => name.toLowerCase() === stationId.toLowerCase());
-  const hint = namesake ? `. The id of ${namesake.name} is "${namesake.id}"` : '';
+  const stationWithName = stations.find(
+    ({ name }) => name.toLowerCase() === stationId.toLowerCase(),
+  );
+  const hint = stationWithName
+    ? `. The id of ${stationWithName.name} is "${stationWithName.id}"`
+    : '';
   context.reportProblem(path, `The timetable has no station "${stationId}"${hint}`);
   return undefined;
 }

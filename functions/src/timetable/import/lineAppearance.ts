@@ -43,7 +43,7 @@ export function describeLines(lines: readonly LineSource[]): LineAppearance[] {
     const name = getLineName(line);
     const shortName = routes[0]?.shortName ?? '';
     const isAmbiguous = !settings.name && linesByName.get(name)!.length > 1;
-    const codes = [shortName, findCodePrefix(stations), ...abbreviate(name)].filter(
+    const codes = [shortName, findCodePrefix(stations), ...listAbbreviations(name)].filter(
       (code) => code.match(WORD) && code.length <= MAX_CODE_LENGTH,
     );
     const code = settings.code ?? codes.find((item) => !usedCodes.has(item)) ?? codes[0] ?? '?';
@@ -76,7 +76,7 @@ function findCodePrefix(stations: StationDetails[]): string {
 }
 
 /** The name's initial, then that with each further word's initial, then with each other letter. */
-function abbreviate(name: string): string[] {
+function listAbbreviations(name: string): string[] {
   const words = name.normalize('NFKC').toUpperCase().match(WORD) ?? [];
   const [initial = '', ...otherInitials] = words.map((word) => [...word][0]!);
   const otherLetters = [...words.join('')].slice(1);

@@ -45,9 +45,9 @@ function* findLineProblems(file: NetworkFile, facts: FeedFacts): Generator<YamlP
       groupedRouteIds.add(routeId);
     }
 
-    const namesakes = facts.plans.filter(({ settings }) => settings.id === line.id);
+    const plansWithId = facts.plans.filter(({ settings }) => settings.id === line.id);
     const isRouteLine = ({ settings }: LinePlan) => !file.lines.includes(settings);
-    if (lineIds.has(line.id) || namesakes.some(isRouteLine)) {
+    if (lineIds.has(line.id) || plansWithId.some(isRouteLine)) {
       const message = `"${line.id}" is also the id of another line, or of a route that no line lists`;
       yield { path: ['lines', index, 'id'], message };
     }
@@ -59,7 +59,7 @@ function* findLineProblems(file: NetworkFile, facts: FeedFacts): Generator<YamlP
       yield { path: ['lines', index, 'alightAlertTrainTypes'], message };
     }
 
-    const plan = namesakes.find(({ settings }) => settings === line);
+    const plan = plansWithId.find(({ settings }) => settings === line);
     for (const message of plan && line.stations ? checkStationList(line.stations, plan) : []) {
       yield { path: ['lines', index, 'stations'], message };
     }

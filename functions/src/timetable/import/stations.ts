@@ -81,8 +81,8 @@ export function applyStationSettings(
 /** Groups stops of one name that are linked by steps of at most 400 m. */
 function clusterStops(stops: FeedStop[]): FeedStop[][] {
   const clusters: FeedStop[][] = [];
-  for (const namesakes of groupBy(stops, (stop) => stop.name.normalize('NFKC')).values()) {
-    const remaining = new Set(namesakes);
+  for (const sameNameStops of groupBy(stops, (stop) => stop.name.normalize('NFKC')).values()) {
+    const remaining = new Set(sameNameStops);
     for (const seed of remaining) {
       remaining.delete(seed);
       const cluster = [seed];
@@ -105,9 +105,9 @@ function describeStation(
   { getTranslations }: StationSources,
 ): StationDetails {
   // A platform with a name of its own, such as "Platform 1", does not translate the station's.
-  const namesakes = [root, ...members.filter((stop) => stop.name === root.name)];
+  const sameNameStops = [root, ...members.filter((stop) => stop.name === root.name)];
   const textsByLanguage = new Map<string, string>();
-  for (const { language, text } of namesakes.flatMap(getTranslations)) {
+  for (const { language, text } of sameNameStops.flatMap(getTranslations)) {
     getOrInsert(textsByLanguage, language, () => text);
   }
   const reading = [...textsByLanguage].find(([language]) => READING_LANGUAGE.test(language))?.[1];
