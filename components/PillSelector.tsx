@@ -18,8 +18,11 @@ export function PillSelector<Value extends string | number>({
 }: ChoiceProps<Value>) {
   const { colours } = useAppTheme();
   const scrollRef = useRef<ScrollView>(null);
-  const revealPill = ({ nativeEvent }: LayoutChangeEvent) =>
-    scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 120), animated: false });
+  function revealPill({ nativeEvent }: LayoutChangeEvent): void {
+    const x = Math.max(0, nativeEvent.layout.x - 120);
+    // The layout event can precede the mounting of the content, when the offset would clamp to 0.
+    requestAnimationFrame(() => scrollRef.current?.scrollTo({ x, animated: false }));
+  }
 
   return (
     <ScrollView

@@ -6,8 +6,12 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useBoardColours } from '@/hooks/useBoardColours';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { StationBadge } from '@/modules/network/components/StationBadge';
 import { playHaptic } from '@/utils/haptics';
+
+/** With more lines than this, only the selected chip has a name, so that the chips fit one row. */
+const MAX_NAMED_CHIP_COUNT = 2;
 
 interface StationCardHeaderProps {
   station: Station;
@@ -25,6 +29,8 @@ export const StationCardHeader = memo(function StationCardHeader({
   isGreyed,
 }: StationCardHeaderProps) {
   const board = useBoardColours(isGreyed);
+  // With large text, the name needs the badge's width to stay unbroken.
+  const hasBadge = !useIsLargeText();
   const isInterchange = lines.length > 1;
   const subtitle = [station.reading, !isInterchange && selectedLine?.name]
     .filter(Boolean)
@@ -42,18 +48,23 @@ export const StationCardHeader = memo(function StationCardHeader({
             </AppText>
           )}
         </View>
-        {selectedLine && <StationBadge station={station} line={selectedLine} isGreyed={isGreyed} />}
+        {hasBadge && selectedLine && (
+          <StationBadge station={station} line={selectedLine} isGreyed={isGreyed} />
+        )}
       </View>
       {isInterchange && (
         // The chips wrap rather than scroll, because a sideways swipe here turns the pager.
         <View role="radiogroup" aria-label="Line" style={styles.chips}>
           {lines.map((line) => {
             const isSelected = line === selectedLine;
+            const isNamed = isSelected || lines.length <= MAX_NAMED_CHIP_COUNT;
             return (
               <Touchable
                 key={line.id}
                 role="radio"
+                aria-label={line.name}
                 aria-checked={isSelected}
+                style={styles.chipButton}
                 onPress={() => {
                   playHaptic('selection');
                   onSelectLine(line.id);
@@ -69,7 +80,7 @@ export const StationCardHeader = memo(function StationCardHeader({
                     colour={isSelected ? board.background : board.text}
                     style={styles.chipLabel}
                   >
-                    {line.name}
+                    {isNamed ? line.name : line.code}
                   </AppText>
                 </View>
               </Touchable>
@@ -99,6 +110,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: SPACING.md },
+  chipButton: { paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,7 @@ export function HomeScroll({ children }: { children: ReactNode }) {
 }
 
 export const homeStyles = StyleSheet.create({
-  page: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  page: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
 });
 
 const styles = StyleSheet.create({ container: { flexShrink: 1 } });

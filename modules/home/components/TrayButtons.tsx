@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   tile: {
-    width: 46,
-    height: 46,
+    width: 44,
+    height: 44,
     borderRadius: RADIUS.tile,
     alignItems: 'center',
     justifyContent: 'center',
