@@ -19,7 +19,7 @@ function printSummary(options: DevOptions, host: string, { release, warnings }: 
   const formatLogin = ({ email, password }: typeof TEST_MEMBER) => `${email} / ${password}`;
   const rows = {
     Network: `${release.name}: ${release.lineCount} lines, ${release.stationCount} stations`,
-    'App in a browser': !options.backendOnly && `http://${host}:${METRO_PORT}`,
+    'App in a browser': !options.backendOnly && `http://${LOOPBACK_HOST}:${METRO_PORT}`,
     'Rider API': urls.riderApiUrl,
     'Operator API': urls.operatorApiUrl,
     'Auth emulator': urls.authEmulatorUrl,
