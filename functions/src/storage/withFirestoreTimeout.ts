@@ -10,7 +10,7 @@ const TIMEOUT_MS = 5_000;
  * take effect after its sender was told that it failed.
  */
 export async function withFirestoreTimeout<Result>(operation: Promise<Result>): Promise<Result> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     const message = `Firestore did not answer within ${TIMEOUT_MS} ms.`;
     timer = setTimeout(() => reject(new HttpError(503, 'unavailable', message)), TIMEOUT_MS);
