@@ -3,10 +3,10 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 
 /** The header, and the area below it that stays above the keyboard. */
-export function Screen({ children, ...headerProps }: ScreenHeaderProps & { children: ReactNode }) {
+export function Screen({ children, ...headerProps }: TitleBarProps & { children: ReactNode }) {
   const { colours } = useAppTheme();
   return (
     // Android draws edge to edge, so it does not resize the window for the keyboard either.
@@ -14,7 +14,7 @@ export function Screen({ children, ...headerProps }: ScreenHeaderProps & { child
       behavior="padding"
       style={[styles.screen, { backgroundColor: colours.background }]}
     >
-      <ScreenHeader {...headerProps} />
+      <TitleBar {...headerProps} />
       {children}
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,6 @@
 export type ColourScheme = 'light' | 'dark';
 
-export const INK = '#1C1C1E';
+const INK = '#1C1C1E';
 export const WHITE = '#FFFFFF';
 
 interface PresetColours {

@@ -11,7 +11,7 @@ export interface MapRegion extends Coordinates {
   lonSpan: number;
 }
 
-export interface MapMarker extends Coordinates {
+export interface MapPoint extends Coordinates {
   id: string;
   /** Drawn centred on the coordinates. Later markers cover earlier ones. */
   pin: ReactElement;
@@ -19,7 +19,7 @@ export interface MapMarker extends Coordinates {
 
 export interface MapProps {
   region: MapRegion;
-  markers: MapMarker[];
+  markers: MapPoint[];
   isDark: boolean;
 }
 

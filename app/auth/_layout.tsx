@@ -1,1 +1,1 @@
-export { AuthLayout as default } from '@/modules/auth/components/AuthLayout';
+export { MembershipStack as default } from '@/modules/auth/components/MembershipStack';

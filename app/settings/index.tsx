@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/modules/settings/components/SettingsScreen';
+export { PreferencesScreen as default } from '@/modules/settings/components/PreferencesScreen';

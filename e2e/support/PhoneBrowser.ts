@@ -61,7 +61,7 @@ async function createStorageRows(railway: TestRailway, options: PhoneOptions) {
   }));
 }
 
-/** One Chromium process, which opens the dev app as any number of phones. */
+/** One Chromium process, which opens the dev app once per simulated phone. */
 export class PhoneBrowser {
   private constructor(
     readonly browser: Browser,

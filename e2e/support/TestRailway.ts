@@ -7,7 +7,7 @@ import { createSampleTarget, type SampleTarget } from '@/dev/sample/SampleTarget
 import { createMessagePoster, TrainSimulator } from '@/dev/simulator/TrainSimulator';
 
 /** A Monday, at the minute of acceptance check 6. */
-export const DEFAULT_TIME = '2027-01-11T14:07:00+09:00';
+const DEFAULT_TIME = '2027-01-11T14:07:00+09:00';
 
 export interface RailwayOptions extends NetworkSource {
   /** The ISO time at which the clock is frozen. */

@@ -2,7 +2,7 @@ import { TEST_MEMBER } from '@/dev/testLogins';
 
 import type { Phone } from './Phone';
 
-export const NEW_MEMBER_PASSWORD = 'platform9';
+const NEW_MEMBER_PASSWORD = 'platform9';
 
 export async function fillField(phone: Phone, label: string, text: string): Promise<void> {
   await phone.page.getByRole('textbox', { name: label, exact: true }).last().fill(text);

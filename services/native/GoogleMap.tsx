@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from '@/constants/mapStyles';
+import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from '@/constants/googleMapStyles';
 
 import type { MapProps } from '../MapComponent';
 

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Text } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
-import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from '@/constants/mapStyles';
+import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from '@/constants/googleMapStyles';
 
 import { fileImageStore } from './fileImageStore';
 import { GoogleMap } from './GoogleMap';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { HeaderButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryFallback';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { TitleBar } from '@/components/TitleBar';
 import { ActiveAlertBanner } from '@/modules/alightAlert/components/ActiveAlertBanner';
 import { useFavouritesStore } from '@/modules/favourites/store/useFavouritesStore';
 import { useRailwayQuery } from '@/modules/network/hooks/useRailway';
@@ -24,7 +24,7 @@ export function HomeScreen() {
   return (
     <View style={styles.fill}>
       {!isTrayOpen && <Wallpaper />}
-      <ScreenHeader
+      <TitleBar
         title="Ekimae"
         onBack={null}
         actions={

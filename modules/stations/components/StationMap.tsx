@@ -5,14 +5,14 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useServices } from '@/hooks/useServices';
-import type { MapMarker } from '@/services/MapComponent';
+import type { MapPoint } from '@/services/MapComponent';
 
 import { getMapRegion } from '../services/getMapRegion';
 
 interface StationMapProps {
   station: Station;
   /** Places around the station. */
-  markers?: MapMarker[];
+  markers?: MapPoint[];
   /** Read by screen readers in place of the map. */
   label: string;
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useMember } from '../hooks/useMember';
 
 /** Once the rider is signed in, returns to the screen that opened this stack. */
-export function AuthLayout() {
+export function MembershipStack() {
   const navigation = useNavigation();
   const isSignedIn = useMember() !== null;
 

@@ -11,7 +11,7 @@ import { DisruptionAlertSettings } from '@/modules/push/components/DisruptionAle
 import { AboutSettings } from './AboutSettings';
 import { AppearanceSettings } from './AppearanceSettings';
 
-export function SettingsScreen() {
+export function PreferencesScreen() {
   const member = useMember();
   return (
     <Screen title="Settings">

@@ -12,7 +12,7 @@ import { HeaderButton } from './IconButton';
 /** The header does not scroll, so its text grows less than the content's. */
 const MAX_HEADER_FONT_SCALE = 1.3;
 
-export interface ScreenHeaderProps {
+export interface TitleBarProps {
   title: string;
   subtitle?: string;
   /** `HeaderButton`s. */
@@ -21,7 +21,7 @@ export interface ScreenHeaderProps {
   onBack?: (() => void) | null;
 }
 
-export function ScreenHeader({ title, subtitle, actions, onBack = goBack }: ScreenHeaderProps) {
+export function TitleBar({ title, subtitle, actions, onBack = goBack }: TitleBarProps) {
   const { colours } = useAppTheme();
   const { top } = useSafeAreaInsets();
   const textProps = { colour: colours.onHeader, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
