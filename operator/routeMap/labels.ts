@@ -4,7 +4,7 @@ import { getClearance } from './geometry';
 import { createLabelCandidates, type LabelCandidate, type LabelRequest } from './labelCandidates';
 import { SpatialIndex } from './SpatialIndex';
 
-const PASS_COUNT = 6;
+const MAX_PASS_COUNT = 6;
 const CELL_SIZE = 120;
 const COLLISION_COST = 100;
 /** A label nearer than this to another station or label could be misread as part of it. */
@@ -63,15 +63,27 @@ export function placeLabels(requests: readonly LabelRequest[], trackAreas: reado
       );
   }
 
-  for (let pass = 0; pass < PASS_COUNT; pass++) {
-    for (const label of labels) {
-      const costs = label.candidates.map((candidate) =>
-        getClearances(label, candidate).reduce(
-          (sum, clearance) => sum + getProximityCost(clearance),
-          candidate.cost,
-        ),
+  function findCheapestCandidate(label: Label): LabelCandidate {
+    let best = { candidate: UNPLACED, cost: Infinity };
+    for (const candidate of label.candidates) {
+      // Proximity only adds cost, so most candidates need no geometry.
+      if (candidate.cost >= best.cost) continue;
+      const cost = getClearances(label, candidate).reduce(
+        (sum, clearance) => sum + getProximityCost(clearance),
+        candidate.cost,
       );
-      label.chosen = label.candidates[costs.indexOf(Math.min(...costs))] ?? UNPLACED;
+      if (cost < best.cost) best = { candidate, cost };
+    }
+    return best.candidate;
+  }
+
+  let hasChanged = true;
+  for (let pass = 0; hasChanged && pass < MAX_PASS_COUNT; pass++) {
+    hasChanged = false;
+    for (const label of labels) {
+      const candidate = findCheapestCandidate(label);
+      hasChanged ||= candidate !== label.chosen;
+      label.chosen = candidate;
     }
   }
   return labels.map((label) => ({
