@@ -32,12 +32,10 @@ export function createBeaconRoutes({ backend, isSampleNetwork }: ControlContext)
       timetable.network.lines.map((line) => listBeaconTrains(backend, line.id)),
     );
     const options: BeaconOptions = {
-      trains: trainsByLine
-        .flat()
-        .map((train) => ({
-          label: describeTrain(timetable, train),
-          beaconId: train.beaconIds[0]!,
-        })),
+      trains: trainsByLine.flat().map((train) => ({
+        label: describeTrain(timetable, train),
+        beaconId: train.beaconIds[0]!,
+      })),
       stampPoints: (isSampleNetwork ? SAMPLE_STAMP_POINTS : []).map(({ name, beacon }) => ({
         label: name,
         beaconId: getBeaconId(beacon),

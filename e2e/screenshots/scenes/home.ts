@@ -1,3 +1,6 @@
+import type { BoardsResponse } from '@ekimae/contract/live';
+import type { Direction } from '@ekimae/contract/primitives';
+
 import { setLineStatus } from '@/dev/sample/publishSample';
 
 import type { Phone } from '../../support/Phone';
@@ -29,6 +32,22 @@ async function disruptLines(phone: Phone) {
   await phone.refresh();
 }
 
+/** Delays the next up train and cancels the second down train. */
+async function disruptTrains(phone: Phone) {
+  const { target, simulator } = phone.railway;
+  const { data } = await target.rider.get<BoardsResponse>('/v1/boards?stationIds=sakuragaoka');
+  const listTripIds = (direction: Direction) =>
+    data.boards.flatMap(({ departures }) =>
+      departures
+        .filter((departure) => departure.direction === direction)
+        .map(({ tripId }) => tripId),
+    );
+  simulator.setOverride(listTripIds('up')[0] ?? '', { delayMin: 4 });
+  simulator.setOverride(listTripIds('down')[1] ?? '', { isCancelled: true });
+  await simulator.postSnapshot();
+  await disruptLines(phone);
+}
+
 const createOfflineAction = (minuteCount: number) => async (phone: Phone) => {
   await phone.waitUntilIdle();
   await phone.setOffline(true);
@@ -46,7 +65,7 @@ const createStatusAction = (act: (phone: Phone) => Promise<unknown>) => async (p
 export const scenes: Scene[] = [
   { name: 'home-first-launch', path: '/' },
   { name: 'home', path: '/', favourites },
-  { name: 'home-delayed', path: '/', favourites, railway: {}, act: disruptLines },
+  { name: 'home-delayed', path: '/', favourites, railway: {}, act: disruptTrains },
   { name: 'home-interchange', path: '/', favourites: ['shiomi', 'wakaba'] },
   {
     name: 'home-tray-closed',
@@ -83,6 +102,7 @@ export const scenes: Scene[] = [
   },
   { name: 'home-removed-station', path: '/', favourites: ['old-harbour', 'wakaba'] },
   { name: 'board', path: BOARD_PATH },
+  { name: 'board-delayed', path: BOARD_PATH, railway: {}, act: disruptTrains },
   { name: 'board-disrupted', path: '/stations/aobadai/board', railway: {}, act: disruptLines },
   { name: 'board-offline', path: BOARD_PATH, railway: {}, act: createOfflineAction(6) },
   {

@@ -86,6 +86,16 @@ export const scenes: Scene[] = [
   { name: 'wallpaper-crop', path: WALLPAPER_PATH, act: (phone) => phone.tap('Choose a photo') },
   { name: 'wallpaper-set', path: WALLPAPER_PATH, act: setWallpaper },
   {
+    name: 'wallpaper-home',
+    path: WALLPAPER_PATH,
+    favourites: ['sakuragaoka', 'shiomi', 'takamine'],
+    storedState: { tray: { version: 1, state: { trayOpen: false } } },
+    async act(phone) {
+      await setWallpaper(phone);
+      await phone.launch('/');
+    },
+  },
+  {
     name: 'wallpaper-crop-adjusted',
     path: WALLPAPER_PATH,
     async act(phone) {
