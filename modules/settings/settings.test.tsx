@@ -20,6 +20,15 @@ async function pressControl(name: string | RegExp, role = 'button') {
 }
 
 describe('Settings', () => {
+  test('the Bluetooth row opens the guidance while Bluetooth is off', async () => {
+    app.services.beaconScanner.setStatus('poweredOff');
+    await app.open('/settings');
+
+    await pressControl('Bluetooth, Off');
+
+    expect(screen.getByText('Turn on Bluetooth')).toBeOnTheScreen();
+  });
+
   test('a theme applies at once', async () => {
     await app.open('/settings');
 

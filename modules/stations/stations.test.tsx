@@ -196,3 +196,18 @@ describe('Station layout', () => {
     expect(screen.getByRole('button', { name: 'Try again' })).toBeTruthy();
   });
 });
+
+describe('the alighting alert on Station detail', () => {
+  test('is offered on a line that supports it', async () => {
+    await new TestApp().open('/stations/sakuragaoka');
+
+    expect(screen.getByRole('button', { name: /^Set an alighting alert/ })).toBeOnTheScreen();
+  });
+
+  test('gives way to an explanation on other lines', async () => {
+    await new TestApp().open('/stations/airport');
+
+    expect(screen.queryByRole('button', { name: /^Set an alighting alert/ })).toBeNull();
+    expect(screen.getByText(/available on selected limited expresses/)).toBeOnTheScreen();
+  });
+});
