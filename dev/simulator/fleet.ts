@@ -1,3 +1,5 @@
+import { getOrInsert } from '@ekimae/contract/collections';
+
 import type { Trip } from '@/functions/src/timetable/Release';
 import type { ServiceDay } from '@/functions/src/timetable/ServiceDay';
 
@@ -34,8 +36,7 @@ function assignVehicles(day: ServiceDay): Map<Trip, Vehicle> {
     .sort((left, right) => left.startSeconds - right.startSeconds)) {
     const { lineId, trainType } = trip;
     const fleet = `${lineId}-${trainType ?? 'Train'}`;
-    const units = unitsByFleet.get(fleet) ?? [];
-    unitsByFleet.set(fleet, units);
+    const units = getOrInsert(unitsByFleet, fleet, () => []);
 
     const calls = trip.getCalls();
     const freeUnits = units.filter((unit) => unit.availableSeconds <= trip.startSeconds);

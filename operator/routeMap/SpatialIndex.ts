@@ -1,3 +1,4 @@
+import { getOrInsert } from '@ekimae/contract/collections';
 import type { Capsule } from '@ekimae/contract/routeMap';
 
 import { getBounds } from './geometry';
@@ -10,9 +11,7 @@ export class SpatialIndex<Item> {
 
   addItem(item: Item, areas: readonly Capsule[]): void {
     for (const key of this.getCellKeys(areas, 0)) {
-      const items = this.cells.get(key) ?? [];
-      items.push(item);
-      this.cells.set(key, items);
+      getOrInsert(this.cells, key, () => []).push(item);
     }
   }
 

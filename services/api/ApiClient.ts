@@ -39,7 +39,7 @@ export class ApiClient {
     );
   }
 
-  /** Sends a request whose response body does not matter. */
+  /** Sends a request without validating the body, for an empty or binary response. */
   async send(config: AxiosRequestConfig): Promise<AxiosResponse> {
     const sentAtMs = this.deviceClock.getNowMs();
     const response = await this.http.request(config).catch((error: unknown) => {

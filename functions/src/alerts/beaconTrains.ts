@@ -1,7 +1,7 @@
 import type { BeaconTrain } from '@ekimae/contract/alerts';
+import { groupBy } from '@ekimae/contract/collections';
 
 import type { Backend } from '../backend';
-import { groupBy } from '../collections';
 import { trainBeaconSection } from './contentSections';
 import { HttpError } from '../http/HttpError';
 import { loadLiveData } from '../realtime/liveData';

@@ -1,11 +1,11 @@
 import type { BusImportReport } from '@ekimae/contract/bus';
+import { sumBy } from '@ekimae/contract/collections';
 import { countDaysBetween } from '@ekimae/contract/serviceTime';
 
 import type { Backend } from '../backend';
 import type { BusTimetable } from './busTimetable';
 import { readBusTimetable } from './readBusTimetable';
 import { listStationStops, listUnmatchedSettings, selectShownStops } from './stationStops';
-import { sumBy } from '../collections';
 import { HttpError } from '../http/HttpError';
 import { stationSection } from '../stations/contentSections';
 import { findEntryForDate } from '../timetable/timeline';

@@ -1,10 +1,10 @@
+import { getOrInsert, groupBy } from '@ekimae/contract/collections';
 import type { Station } from '@ekimae/contract/network';
 import { secondsInMinute } from 'date-fns/constants';
 
 import type { BusPattern, BusTimetable, ImportedStop } from './busTimetable';
 import { type BusCall, type BusTrip, readBusTrips } from './readBusTrips';
 import { IMPORT_RADIUS_METRES } from './stationStops';
-import { getOrInsert, groupBy } from '../collections';
 import { findDateRange, getStartDate } from '../gtfs/dateRange';
 import { getDistanceMetres } from '../gtfs/distance';
 import { openFeed } from '../gtfs/Feed';

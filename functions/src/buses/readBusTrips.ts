@@ -1,4 +1,5 @@
-import { getOrInsert } from '../collections';
+import { getOrInsert } from '@ekimae/contract/collections';
+
 import type { Feed } from '../gtfs/Feed';
 import { createFeedError, createFeedLimitError } from '../gtfs/feedError';
 import { parseHeadsign } from '../gtfs/headsign';

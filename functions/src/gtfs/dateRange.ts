@@ -1,6 +1,6 @@
+import { sumBy } from '@ekimae/contract/collections';
 import { countDaysBetween, shiftDate } from '@ekimae/contract/serviceTime';
 
-import { sumBy } from '../collections';
 import { createFeedError } from './feedError';
 import { listAddedDates, type Service } from './services';
 import type { FeedInfo } from './tables';

@@ -1,3 +1,5 @@
+import { getOrInsert } from '@ekimae/contract/collections';
+
 import type { Feed } from './Feed';
 import type { FeedStop } from './tables';
 
@@ -28,9 +30,7 @@ export async function readStopNameTranslations(feed: Feed): Promise<TranslationL
     const stopId = row.getText('record_id');
     const key = stopId || legacyName || row.getText('field_value');
     const index = stopId ? byStopId : byName;
-    const translations = index.get(key) ?? [];
-    translations.push({ language, text });
-    index.set(key, translations);
+    getOrInsert(index, key, () => []).push({ language, text });
   });
   return (stop) => [...(byStopId.get(stop.id) ?? []), ...(byName.get(stop.name) ?? [])];
 }

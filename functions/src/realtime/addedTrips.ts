@@ -1,8 +1,8 @@
+import { findMinimum } from '@ekimae/contract/collections';
 import type { Line } from '@ekimae/contract/network';
 import { getServiceDate } from '@ekimae/contract/serviceTime';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { findMinimum } from '../collections';
 import { FeedError } from './FeedError';
 import { parseStartDate, type StopTimeEvent, type TripUpdate } from './feedMessage';
 import type { MatchContext } from './matchTrip';

@@ -1,8 +1,8 @@
+import { groupBy } from '@ekimae/contract/collections';
 import type { Board, BoardsResponse, Departure } from '@ekimae/contract/live';
 import { formatClockTime, formatInstant } from '@ekimae/contract/serviceTime';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { groupBy } from '../collections';
 import { type DepartureCandidate, toCandidate } from './departures';
 import { formatObservedAt, getCurrentState, type LiveData } from './liveData';
 import { getDelayMin, isServed } from './trainRun';

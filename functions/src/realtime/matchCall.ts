@@ -1,4 +1,5 @@
-import { findMinimum } from '../collections';
+import { findMinimum } from '@ekimae/contract/collections';
+
 import type { StopTimeUpdate } from './feedMessage';
 import type { TripInstance } from './trainRun';
 

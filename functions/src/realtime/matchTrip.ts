@@ -1,7 +1,7 @@
+import { findMinimum } from '@ekimae/contract/collections';
 import { getServiceDate, shiftDate } from '@ekimae/contract/serviceTime';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { findMinimum } from '../collections';
 import { FeedError } from './FeedError';
 import { parseStartDate, type TripDescriptor } from './feedMessage';
 import { type CallReference, findCallIndex } from './matchCall';

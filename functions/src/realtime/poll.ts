@@ -1,6 +1,6 @@
+import { groupBy } from '@ekimae/contract/collections';
 import { FEED_KINDS, type IngestResult } from '@ekimae/contract/realtimeFeed';
 
-import { groupBy } from '../collections';
 import { downloadMessage } from './download';
 import { ingestMessage } from './ingest';
 import { readSources } from './sources';

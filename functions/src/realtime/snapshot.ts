@@ -1,8 +1,8 @@
+import { getOrInsert } from '@ekimae/contract/collections';
 import { STALE_AGE_MS, type TrainPosition } from '@ekimae/contract/live';
 import type { FeedKind } from '@ekimae/contract/realtimeFeed';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { getOrInsert } from '../collections';
 import { type DepartureCandidate, listRunDepartures } from './departures';
 import type { Feed, VehiclePosition } from './feedMessage';
 import { describePosition, locateByPredictions, locateVehicle, type Location } from './positions';

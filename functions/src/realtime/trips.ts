@@ -1,8 +1,8 @@
+import { findMinimum, groupBy } from '@ekimae/contract/collections';
 import type { PositionsResponse, Trip } from '@ekimae/contract/live';
 import type { Direction } from '@ekimae/contract/primitives';
 import { formatInstant } from '@ekimae/contract/serviceTime';
 
-import { findMinimum, groupBy } from '../collections';
 import { formatObservedAt, getCurrentState, type LiveData } from './liveData';
 import { getRunDistanceMs } from './matchTrip';
 import {

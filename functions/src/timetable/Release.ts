@@ -1,3 +1,4 @@
+import { getOrInsert } from '@ekimae/contract/collections';
 import type { Line, Network, Station } from '@ekimae/contract/network';
 
 import {
@@ -122,9 +123,7 @@ export class Release {
         if (isDeparture(calls.flags[row]!)) rowsByStopIndex[calls.stopIndexes[row]!]?.push(row);
       }
       if (trip.id === trip.feedTripId) return;
-      const runs = this.frequencyRunsByFeedTripId.get(trip.feedTripId) ?? [];
-      runs.push(trip);
-      this.frequencyRunsByFeedTripId.set(trip.feedTripId, runs);
+      getOrInsert(this.frequencyRunsByFeedTripId, trip.feedTripId, () => []).push(trip);
     });
   }
 

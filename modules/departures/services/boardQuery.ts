@@ -38,6 +38,7 @@ function createBoardLoader(services: Services): DataLoader<string, BoardsRespons
     return stationIds.map(() => response);
   }
 
+  /** Adds the other observed boards to the batch, so that their refresh timers stay in step. */
   function scheduleBatch(dispatch: () => void) {
     setTimeout(() => {
       void services.queryClient.refetchQueries({

@@ -1,3 +1,4 @@
+import { getOrInsert } from '@ekimae/contract/collections';
 import type { Departure } from '@ekimae/contract/live';
 import type { Station, StationDirection } from '@ekimae/contract/network';
 import { millisecondsInHour } from 'date-fns/constants';
@@ -28,13 +29,12 @@ export function groupByPlatform(
   for (const departure of departures) {
     const directionKey = getDirectionKey(departure);
     const expectedAtMs = Date.parse(departure.expectedAt);
-    const nextTimeMs = nextTimesMs.get(directionKey) ?? expectedAtMs;
-    nextTimesMs.set(directionKey, nextTimeMs);
+    const nextTimeMs = getOrInsert(nextTimesMs, directionKey, () => expectedAtMs);
     const key = padNumbers(
       departure.platform === null ? `~${directionKeys.indexOf(directionKey)}` : departure.platform,
     );
     if (!groups.has(key) && expectedAtMs - nextTimeMs > MAX_PLATFORM_WAIT_MS) continue;
-    groups.set(key, [...(groups.get(key) ?? []), departure]);
+    getOrInsert(groups, key, () => []).push(departure);
   }
   return [...groups]
     .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? -1 : 1))

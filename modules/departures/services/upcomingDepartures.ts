@@ -1,3 +1,4 @@
+import { getOrInsert } from '@ekimae/contract/collections';
 import type { Departure } from '@ekimae/contract/live';
 import { formatInstant } from '@ekimae/contract/serviceTime';
 import type { CalendarDay, TimetableEntry } from '@ekimae/contract/timetable';
@@ -54,9 +55,7 @@ function listScheduledDepartures(
     const key = getDirectionKey(entry);
     if (dayStartMs + entry.departureSeconds * 1000 < Math.max(nowMs, boardEndTimes.get(key) ?? 0))
       continue;
-    const remaining = entriesByDirection.get(key) ?? [];
-    remaining.push(entry);
-    entriesByDirection.set(key, remaining);
+    getOrInsert(entriesByDirection, key, () => []).push(entry);
   }
   return [...entriesByDirection.values()].flatMap((remaining) =>
     remaining

@@ -34,11 +34,10 @@ export function FavouritesSync() {
   const lastResponseAtMs = Math.max(0, ...boards.map(({ dataUpdatedAt }) => dataUpdatedAt));
 
   useEffect(() => {
+    const firstDate = shiftDate(serviceDate, -1);
+    const endDate = shiftDate(serviceDate, STORED_DAY_COUNT);
     const scheduleIds = calendar.days
-      .filter(
-        ({ date }) =>
-          date >= shiftDate(serviceDate, -1) && date < shiftDate(serviceDate, STORED_DAY_COUNT),
-      )
+      .filter(({ date }) => date >= firstDate && date < endDate)
       .flatMap(({ scheduleId }) => scheduleId ?? []);
     const timetables = [...new Set(scheduleIds)]
       .slice(0, MAX_STORED_SCHEDULE_COUNT)

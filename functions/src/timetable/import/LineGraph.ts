@@ -1,5 +1,6 @@
+import { listAdjacentPairs } from '@ekimae/contract/collections';
+
 import type { StationDetails as Node } from './stations';
-import { listAdjacentPairs } from '../../collections';
 import { getDistanceMetres } from '../../gtfs/distance';
 
 /** A station counts as lying between two others if going through it is at most this much longer. */

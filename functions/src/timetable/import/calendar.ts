@@ -1,7 +1,7 @@
+import { getOrInsert } from '@ekimae/contract/collections';
 import { getDayOfWeek, isWeekendDate, shiftDate } from '@ekimae/contract/serviceTime';
 import type { DayType } from '@ekimae/contract/timetable';
 
-import { getOrInsert } from '../../collections';
 import { findDateRange } from '../../gtfs/dateRange';
 import { createFeedLimitError } from '../../gtfs/feedError';
 import { isServiceRunning, listAddedDates, type Service } from '../../gtfs/services';

@@ -1,7 +1,8 @@
+import { sumBy } from '@ekimae/contract/collections';
+
 import type { LineGraph } from './LineGraph';
 import type { Pattern } from './patterns';
 import type { StationDetails } from './stations';
-import { sumBy } from '../../collections';
 
 /** A terminus that fewer of a direction's trains reach does not describe the direction. */
 const MIN_TRAIN_SHARE = 0.2;

@@ -1,3 +1,4 @@
+import { groupBy } from '@ekimae/contract/collections';
 import type { ImportReport } from '@ekimae/contract/releases';
 
 import type { Backend } from '../../backend';
@@ -6,7 +7,6 @@ import { HttpError } from '../../http/HttpError';
 import { addRelease, type Catalog, describeCatalog, getReleaseState } from '../catalog';
 import type { ReleaseData } from '../releaseData';
 import { buildRelease } from './buildRelease';
-import { groupBy } from '../../collections';
 
 interface ImportOptions {
   networkYaml?: string;

@@ -1,8 +1,8 @@
+import { groupBy } from '@ekimae/contract/collections';
 import type { Line } from '@ekimae/contract/network';
 
 import type { LineSettings } from './networkFile';
 import type { StationDetails } from './stations';
-import { groupBy } from '../../collections';
 import type { FeedRoute } from '../../gtfs/tables';
 
 /** Each has a contrast of at least 4.5 with white. */

@@ -1,3 +1,4 @@
+import { getOrInsert, groupBy, listAdjacentPairs } from '@ekimae/contract/collections';
 import type { Line, Station } from '@ekimae/contract/network';
 import { directionSchema } from '@ekimae/contract/primitives';
 
@@ -8,7 +9,6 @@ import type { LineSettings, NetworkFile } from './networkFile';
 import { type Orientation, orientPatterns } from './orientation';
 import type { Pattern } from './patterns';
 import type { StationDetails } from './stations';
-import { getOrInsert, groupBy, listAdjacentPairs } from '../../collections';
 import { createFeedLimitError } from '../../gtfs/feedError';
 import type { FeedRoute } from '../../gtfs/tables';
 

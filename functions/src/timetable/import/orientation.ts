@@ -1,9 +1,9 @@
+import { getOrInsert, sumBy } from '@ekimae/contract/collections';
 import type { Direction } from '@ekimae/contract/primitives';
 
 import type { LineSettings } from './networkFile';
 import type { Pattern } from './patterns';
 import type { StationDetails } from './stations';
-import { getOrInsert, sumBy } from '../../collections';
 
 /** 1 is down, -1 is up, and 0 is unknown. */
 type Sign = number;

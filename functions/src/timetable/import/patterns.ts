@@ -1,6 +1,7 @@
+import { getOrInsert } from '@ekimae/contract/collections';
+
 import { type FeedTrip, listStoppingCalls } from './railTrips';
 import type { StationDetails } from './stations';
-import { getOrInsert } from '../../collections';
 import type { FeedStop } from '../../gtfs/tables';
 import { isDeparture } from '../Release';
 

@@ -1,8 +1,8 @@
+import { getOrInsert, groupBy, sumBy } from '@ekimae/contract/collections';
 import type { Station } from '@ekimae/contract/network';
 
 import type { NetworkFile } from './networkFile';
 import { type FeedTrip, listStoppingCalls } from './railTrips';
-import { getOrInsert, groupBy, sumBy } from '../../collections';
 import { getDistanceMetres } from '../../gtfs/distance';
 import { createFeedLimitError } from '../../gtfs/feedError';
 import type { FeedStop } from '../../gtfs/tables';

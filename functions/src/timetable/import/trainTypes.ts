@@ -1,9 +1,9 @@
+import { groupBy } from '@ekimae/contract/collections';
 import type { TrainType } from '@ekimae/contract/network';
 
 import { getDefaultColour } from './lineAppearance';
 import type { LineSettings, NetworkFile } from './networkFile';
 import type { FeedTrip } from './railTrips';
-import { groupBy } from '../../collections';
 
 interface TripSelector {
   routes?: string[];

@@ -1,3 +1,5 @@
+import { getOrInsert, sumBy } from '@ekimae/contract/collections';
+
 import { createFeedLimitError } from '../../gtfs/feedError';
 import { formatFeedTime } from '../../gtfs/feedTime';
 import type { FeedStop } from '../../gtfs/tables';
@@ -7,7 +9,6 @@ import type { LinePlan } from './lines';
 import { type FeedCall, type FeedTrip, MAX_CALL_COUNT } from './railTrips';
 import type { StationDetails } from './stations';
 import type { TripClassifier } from './trainTypes';
-import { getOrInsert, sumBy } from '../../collections';
 
 interface TripTableSources {
   plans: readonly LinePlan[];
